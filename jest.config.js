@@ -1,4 +1,5 @@
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
+const ESM_ONLY = 'p-timeout|debounce|supercluster|kdbush';
 
 module.exports = {
   testTimeout: 30_000,
@@ -7,6 +8,7 @@ module.exports = {
       displayName: 'node',
       testEnvironment: 'node',
       testMatch: ['<rootDir>/tests/{domain,stores,services,locales,project}/**/*.test.ts'],
+      transformIgnorePatterns: [`/node_modules/(?!(${ESM_ONLY})/)`],
       moduleNameMapper,
     },
   ],

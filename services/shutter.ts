@@ -1,0 +1,65 @@
+import pTimeout, { TimeoutError } from 'p-timeout';
+import { createStore } from 'zustand/vanilla';
+
+import type { Sensor } from '@/device/camera';
+import { momentIn } from '@/domain/local-time';
+import type { MealEntry } from '@/domain/meal';
+
+import type { Core } from './core';
+import type { LocationTagger } from './location-tagger';
+import { tryAgainLater } from './try-again-later';
+
+const SENSOR_TIMEOUT_MS = 10_000;
+
+export type ShotResult =
+  { outcome: 'saved'; entry: MealEntry } | { outcome: 'busy' | 'limit' | 'failed' | 'unanswered' };
+
+export function createShutter(
+  { device, stores, darkroom, rightOfWay }: Core,
+  tagger: LocationTagger,
+) {
+  const { clock, files, haptics } = device;
+  const state = createStore(() => ({ busy: false, exposures: 0 }));
+  /** While a shot is under way, the places that were left before it. */
+  let placesBefore: Promise<number> | null = null;
+
+  async function save(sensor: Sensor, places: Promise<number>): Promise<ShotResult> {
+    const tappedAt = clock.now();
+    if ((await places) <= 0) return { outcome: 'limit' };
+
+    const exposure = sensor.takePhoto();
+    haptics.shutter();
+    state.setState(({ exposures }) => ({ exposures: exposures + 1 }));
+    const moment = momentIn(clock.timeZone(), tappedAt);
+    const uri = await pTimeout(exposure, { milliseconds: SENSOR_TIMEOUT_MS });
+
+    const entry = await darkroom
+      .keepOriginal(uri, (photo) => stores.meals.add({ photo, moment, place: 'here' }))
+      .finally(() => files.discard(uri).catch(tryAgainLater));
+    if (!entry) return { outcome: 'limit' };
+    void tagger.tag(entry);
+    return { outcome: 'saved', entry };
+  }
+
+  return {
+    state,
+
+    /** `saved` means that the photo and its row are both in durable storage. Never rejects. */
+    async press(sensor: Sensor): Promise<ShotResult> {
+      if (placesBefore) {
+        const takingLastPlace = (await placesBefore.catch(() => Infinity)) <= 1;
+        return { outcome: takingLastPlace ? 'limit' : 'busy' };
+      }
+      placesBefore = stores.meals.placesLeft();
+      state.setState({ busy: true });
+      const shot = save(sensor, placesBefore).catch((error): ShotResult => ({
+        outcome: error instanceof TimeoutError ? 'unanswered' : 'failed',
+      }));
+      rightOfWay.take(shot);
+      const result = await shot;
+      placesBefore = null;
+      state.setState({ busy: false });
+      return result;
+    },
+  };
+}

@@ -1,0 +1,79 @@
+const LIVE = 'where deletedAt is null';
+// The filters ride along, so that a rare one is answered from the index alone.
+const ORDER_TAIL = 'capturedAt, id, mealType, wouldEatAgain';
+
+export const diary = [
+  `create table meals (
+    id text primary key,
+    ownerId text,
+    deletedAt text,
+    searchText text not null,
+    photoId text not null,
+    photoState text not null,
+    photoLocalUri text not null,
+    photoRemoteKey text,
+    capturedAt text not null,
+    utcOffsetMin integer not null,
+    mealType text not null,
+    title text,
+    note text,
+    rating integer,
+    wouldEatAgain integer not null,
+    calories integer,
+    proteinG real,
+    carbsG real,
+    fatG real,
+    fiberG real,
+    sugarG real,
+    sodiumMg integer,
+    lat real,
+    lng real,
+    placeName text,
+    locationSource text,
+    awaiting text,
+    createdAt text not null,
+    updatedAt text not null,
+    revision integer not null default 1,
+    syncedRevision integer not null default 0,
+    lostValues text,
+    syncState text as (case
+      when ownerId is null then 'local'
+      when lostValues is not null then 'conflict'
+      when revision > syncedRevision then 'pending'
+      else 'synced' end),
+    localDay text as (date(capturedAt, utcOffsetMin || ' minutes')) stored,
+    caloriesHighRank integer as (coalesce(calories, -1000000)),
+    caloriesLowRank integer as (coalesce(-calories, -1000000)),
+    ratingHighRank integer as (coalesce(rating, -10)),
+    ratingLowRank integer as (coalesce(-rating, -10))
+  ) strict`,
+  `create index mealsByDay on meals (localDay, ${ORDER_TAIL}) ${LIVE}`,
+  `create index mealsByCaloriesHigh on meals (caloriesHighRank, ${ORDER_TAIL}) ${LIVE}`,
+  `create index mealsByCaloriesLow on meals (caloriesLowRank, ${ORDER_TAIL}) ${LIVE}`,
+  `create index mealsByRatingHigh on meals (ratingHighRank, ${ORDER_TAIL}) ${LIVE}`,
+  `create index mealsByRatingLow on meals (ratingLowRank, ${ORDER_TAIL}) ${LIVE}`,
+  `create index guestMeals on meals (ownerId) ${LIVE} and ownerId is null`,
+  `create index mealsToResize on meals (photoState, capturedAt) ${LIVE} and photoState = 'original'`,
+  `create index mealsToName on meals (awaiting, capturedAt) ${LIVE} and awaiting = 'name'`,
+
+  `create table loosePhotos (photoId text primary key) strict, without rowid`,
+  `create trigger claimPhoto after insert on meals begin
+    delete from loosePhotos where photoId = new.photoId;
+  end`,
+  `create trigger swapPhoto after update of photoId, deletedAt on meals
+  when new.photoId != old.photoId or new.deletedAt is not null begin
+    insert into loosePhotos values (old.photoId) on conflict do nothing;
+    delete from loosePhotos where photoId = new.photoId and new.deletedAt is null;
+  end`,
+  `create trigger releasePhoto after delete on meals begin
+    insert into loosePhotos values (old.photoId) on conflict do nothing;
+  end`,
+
+  `create table account (
+    userId text primary key,
+    provider text not null,
+    displayName text,
+    email text,
+    signedInAt text not null
+  ) strict`,
+];
