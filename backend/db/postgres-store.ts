@@ -1,0 +1,136 @@
+import { CamelCasePlugin, Kysely, PostgresDialect, sql } from 'kysely';
+import { Pool, TypeOverrides, types } from 'pg';
+
+import { migrate } from './migrate';
+import { hasCheckpoint, lockDiary, selectHead } from './postgres-diary';
+import type { Store } from './store';
+import { USER_COLUMNS, type Tables } from './tables';
+
+function connect(url: string, onLostConnection: (error: Error) => void): Kysely<Tables> {
+  const parsers = new TypeOverrides();
+  parsers.setTypeParser(types.builtins.INT8, Number);
+  const pool = new Pool({ connectionString: url, connectionTimeoutMillis: 10_000, types: parsers });
+  // Unheard, either event would end the process. The pool repeats an idle connection's error.
+  pool.on('connect', (client) => client.on('error', onLostConnection));
+  pool.on('error', () => {});
+  return new Kysely({ dialect: new PostgresDialect({ pool }), plugins: [new CamelCasePlugin()] });
+}
+
+/** Connects, and brings the schema up to date. */
+export async function openPostgresStore(
+  url: string,
+  onLostConnection: (error: Error) => void,
+): Promise<Store> {
+  const db = connect(url, onLostConnection);
+  try {
+    await migrate(db);
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
+
+  return {
+    async ping() {
+      await sql`select 1`.execute(db);
+    },
+
+    close: () => db.destroy(),
+
+    async addAttempt(attempt) {
+      await db.insertInto('signInAttempts').values(attempt).execute();
+    },
+
+    takeAttempt: (provider, state, now) =>
+      db
+        .deleteFrom('signInAttempts')
+        .where('state', '=', state)
+        .where('provider', '=', provider)
+        .where('expiresAt', '>', now)
+        .returningAll()
+        .executeTakeFirst(),
+
+    async addTicket(idTokenHash, expiresAt) {
+      await db
+        .insertInto('signInTickets')
+        .values({ idTokenHash, expiresAt })
+        .onConflict((conflict) => conflict.doNothing())
+        .execute();
+    },
+
+    async takeTicket(idTokenHash, now) {
+      const { numDeletedRows } = await db
+        .deleteFrom('signInTickets')
+        .where('idTokenHash', '=', idTokenHash)
+        .where('expiresAt', '>', now)
+        .executeTakeFirstOrThrow();
+      return numDeletedRows > 0;
+    },
+
+    async deleteExpiredSignIns(now) {
+      await db.deleteFrom('signInAttempts').where('expiresAt', '<=', now).execute();
+      await db.deleteFrom('signInTickets').where('expiresAt', '<=', now).execute();
+    },
+
+    saveUser: (user) =>
+      db
+        .insertInto('users')
+        .values(user)
+        .onConflict((conflict) =>
+          conflict.column('id').doUpdateSet(({ fn }) => ({
+            displayName: fn.coalesce('excluded.displayName', 'users.displayName'),
+            email: fn.coalesce('excluded.email', 'users.email'),
+            sealedGrant: fn.coalesce('excluded.sealedGrant', 'users.sealedGrant'),
+          })),
+        )
+        .returning(USER_COLUMNS)
+        .executeTakeFirstOrThrow(),
+
+    async addSession(tokenHash, userId) {
+      await db.insertInto('sessions').values({ tokenHash, userId }).execute();
+    },
+
+    async findSessionUser(tokenHash) {
+      const session = await db
+        .selectFrom('sessions')
+        .select('userId')
+        .where('tokenHash', '=', tokenHash)
+        .executeTakeFirst();
+      return session?.userId;
+    },
+
+    async deleteSession(tokenHash) {
+      await db.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
+    },
+
+    findHead: (userId) => selectHead(db, userId).executeTakeFirst(),
+
+    hasCheckpoint: (userId, checkpoint) => hasCheckpoint(db, userId, checkpoint),
+
+    listChanges: (userId, after, upTo, limit) =>
+      db
+        .selectFrom('entries')
+        .select(['version', 'body'])
+        .where('userId', '=', userId)
+        .where('version', '>', after)
+        .where('version', '<=', upTo)
+        .orderBy('version')
+        .limit(limit)
+        .execute(),
+
+    async listUsersWithDuePhotos(now) {
+      const rows = await db
+        .selectFrom('loosePhotos')
+        .select('userId')
+        .distinct()
+        .where('dueAt', '<=', now)
+        .execute();
+      return rows.map((row) => row.userId);
+    },
+
+    withDiary: (userId, work) =>
+      db.transaction().execute(async (transaction) => {
+        const diary = await lockDiary(transaction, userId);
+        return diary && work(diary);
+      }),
+  };
+}

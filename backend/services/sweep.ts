@@ -1,0 +1,27 @@
+import type { Parts } from './parts';
+import { removeUnusedPhotos } from './photos';
+
+const SWEEP_INTERVAL_MS = 10 * 60_000;
+
+/** Removes unfinished sign-ins, and uploads that no entry claimed. */
+export async function sweep(parts: Parts, now: Date): Promise<void> {
+  await parts.store.deleteExpiredSignIns(now);
+  for (const userId of await parts.store.listUsersWithDuePhotos(now)) {
+    await removeUnusedPhotos(parts, userId, now);
+  }
+}
+
+/** Gives a function that stops the sweeping, and waits for a sweep that is under way. */
+export function keepSweeping(parts: Parts): () => Promise<void> {
+  let running = Promise.resolve();
+  const timer = setInterval(() => {
+    running = running
+      .then(() => sweep(parts, new Date()))
+      .catch((err: unknown) => parts.log.error({ err }, 'A sweep failed'));
+  }, SWEEP_INTERVAL_MS);
+
+  return async () => {
+    clearInterval(timer);
+    await running;
+  };
+}
