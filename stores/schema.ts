@@ -3,6 +3,8 @@ import type { Generated, GeneratedAlways } from 'kysely';
 import type { Account } from '@/domain/account';
 import type { MealEntry, SyncState } from '@/domain/meal';
 import type { Sort } from '@/domain/meal-query';
+import type { MealVersion } from '@/domain/sync-merge';
+import type { Tombstone } from '@/domain/wire';
 
 type MealsTable = Omit<MealEntry, 'wouldEatAgain' | 'syncState'> &
   Record<`${Exclude<Sort, 'newest' | 'oldest'>}Rank`, GeneratedAlways<number>> & {
@@ -15,6 +17,11 @@ type MealsTable = Omit<MealEntry, 'wouldEatAgain' | 'syncState'> &
     /** Counts this phone's writes, automatic ones too. Past `syncedRevision`, the meal is pending. */
     revision: Generated<number>;
     syncedRevision: Generated<number>;
+    /** The last revision that came from the server or was sent to it, answered or not. */
+    sharedRevision: Generated<number>;
+    /** The server version that the meal builds on, or 0 if the server may not have it. */
+    serverVersion: Generated<number>;
+    syncFailure: 'send' | 'fetch' | null;
     /** JSON of the values that lost a clash between devices. */
     lostValues: string | null;
   };
@@ -24,5 +31,15 @@ export type Schema = {
   /** Photos that no meal uses, whose files are still to be removed. Triggers keep it. */
   loosePhotos: { photoId: string };
   /** At most one row: the phone holds one account's meals, and a guest's. */
-  account: Account;
+  account: Account & {
+    checkpoint: string | null;
+    /** How far this database has pulled. The stored cursor is never believed beyond it. */
+    pulledVersion: Generated<number>;
+  };
+  /** Has a row from an account's removal until its files and caches are gone too. */
+  erasures: { id: Generated<number> };
+  /** Confirmed deletes, so that a server restored from a backup can't bring a meal back. */
+  tombstones: Tombstone;
+  /** The earlier versions of a pending meal that the server may hold. Triggers keep it. */
+  sharedVersions: Omit<MealVersion, 'wouldEatAgain'> & { wouldEatAgain: 0 | 1; revision: number };
 };

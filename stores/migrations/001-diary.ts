@@ -1,6 +1,9 @@
 const LIVE = 'where deletedAt is null';
 // The filters ride along, so that a rare one is answered from the index alone.
 const ORDER_TAIL = 'capturedAt, id, mealType, wouldEatAgain';
+const SHARED_COLUMNS = `id, photoRemoteKey, capturedAt, utcOffsetMin, mealType, title, note, rating,
+  wouldEatAgain, calories, proteinG, carbsG, fatG, fiberG, sugarG, sodiumMg, lat, lng, placeName,
+  locationSource, createdAt, updatedAt, revision`;
 
 export const diary = [
   `create table meals (
@@ -35,6 +38,9 @@ export const diary = [
     updatedAt text not null,
     revision integer not null default 1,
     syncedRevision integer not null default 0,
+    sharedRevision integer not null default 0,
+    serverVersion integer not null default 0,
+    syncFailure text,
     lostValues text,
     syncState text as (case
       when ownerId is null then 'local'
@@ -55,6 +61,9 @@ export const diary = [
   `create index guestMeals on meals (ownerId) ${LIVE} and ownerId is null`,
   `create index mealsToResize on meals (photoState, capturedAt) ${LIVE} and photoState = 'original'`,
   `create index mealsToName on meals (awaiting, capturedAt) ${LIVE} and awaiting = 'name'`,
+  `create index mealsToFetch on meals (photoState, capturedAt, id) ${LIVE} and photoState = 'remote'`,
+  `create index mealsToSend on meals (id) where ownerId is not null and revision > syncedRevision`,
+  `create index mealsThatFailed on meals (syncFailure) where syncFailure is not null`,
 
   `create table loosePhotos (photoId text primary key) strict, without rowid`,
   `create trigger claimPhoto after insert on meals begin
@@ -74,6 +83,20 @@ export const diary = [
     provider text not null,
     displayName text,
     email text,
-    signedInAt text not null
+    signedInAt text not null,
+    checkpoint text,
+    pulledVersion integer not null default 0
   ) strict`,
+  `create table erasures (id integer primary key) strict`,
+  `create table tombstones (id text primary key, deletedAt text not null) strict, without rowid`,
+
+  `create table sharedVersions as select ${SHARED_COLUMNS} from meals`,
+  `create index sharedVersionsByMeal on sharedVersions (id, revision)`,
+  `create trigger keepSharedVersion before update of revision on meals
+  when old.revision = old.sharedRevision and new.revision > old.revision begin
+    insert into sharedVersions select ${SHARED_COLUMNS} from meals where id = old.id;
+  end`,
+  `create trigger dropSharedVersions after delete on meals begin
+    delete from sharedVersions where id = old.id;
+  end`,
 ];

@@ -1,0 +1,7 @@
+/** The most rows that sync handles in one stretch, so that a shot never waits long behind it. */
+export const ROWS_PER_STEP = 100;
+
+export const inBatches = <Item>(items: Item[], size = ROWS_PER_STEP): Item[][] =>
+  Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
+    items.slice(index * size, (index + 1) * size),
+  );

@@ -1,0 +1,44 @@
+import { createSyncStores } from '@/stores/sync';
+
+import type { Api } from '../api-client';
+import type { Core } from '../core';
+import { createSyncEngine } from '../sync';
+import { createLeaving } from './leaving';
+import { createSession } from './session';
+import { createSignIn } from './sign-in';
+
+export type { DeleteResult, SignOutResult } from './leaving';
+export type { AccountState } from './session';
+export type { SignInResult } from './sign-in';
+
+/** Everything that an account adds to a guest's diary. */
+export function createAccountServices(core: Core, api: Api) {
+  const stores = createSyncStores(core.device, core.stores);
+  const engine = createSyncEngine(core, api, stores);
+  const session = createSession(core, api, stores, engine);
+
+  return {
+    account: {
+      state: session.state,
+      onErased: session.onErased,
+      signIn: createSignIn(core, api, session),
+      ...createLeaving({ core, api, stores, engine, session }),
+
+      /** Resolves once the meals are the account's. Sending them goes on from there. */
+      async uploadGuestMeals() {
+        await stores.accounts.adoptGuestMeals();
+        void engine.sync.now();
+      },
+    },
+    sync: engine.sync,
+    conflicts: stores.conflicts,
+
+    /** Call it once, after the database has opened. It waits for no request. */
+    start() {
+      engine.watchTriggers();
+      return session.inTurn(session.restore);
+    },
+  };
+}
+
+export type AccountServices = ReturnType<typeof createAccountServices>;

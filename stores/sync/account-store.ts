@@ -1,0 +1,58 @@
+import type { Account } from '@/domain/account';
+
+import type { Database } from '../database';
+import type { DiaryEvents } from '../diary-events';
+import { isPending } from './sync-rows';
+
+/** Names each change that exists only on this phone. Another edit gives a meal another name. */
+async function unsyncedChanges(db: Database): Promise<string[]> {
+  const rows = await db
+    .selectFrom('meals')
+    .select(['id', 'updatedAt'])
+    .where((eb) => eb.or([isPending, eb('lostValues', 'is not', null)]))
+    .execute();
+  return rows.map(({ id, updatedAt }) => `${id} ${updatedAt}`);
+}
+
+/** The account that the phone's meals belong to. */
+export function createAccountStore(db: Database, events: DiaryEvents) {
+  return {
+    async find(): Promise<Account | null> {
+      const columns = ['userId', 'provider', 'displayName', 'email', 'signedInAt'] as const;
+      return (await db.selectFrom('account').select(columns).executeTakeFirst()) ?? null;
+    },
+
+    /** Any other account must have been removed first. */
+    async save(account: Account) {
+      await db
+        .insertInto('account')
+        .values(account)
+        .onConflict((conflict) => conflict.column('userId').doUpdateSet(account))
+        .execute();
+      events.changed();
+    },
+
+    async adoptGuestMeals() {
+      await db
+        .updateTable('meals')
+        .set({ ownerId: db.selectFrom('account').select('userId') })
+        .where('ownerId', 'is', null)
+        .where('deletedAt', 'is', null)
+        .execute();
+      events.changed();
+    },
+
+    unsyncedChanges: () => unsyncedChanges(db),
+
+    /** Asks and removes in one transaction, so that no save can come between the two. */
+    remove: (mayLose: (changes: string[]) => boolean): Promise<boolean> =>
+      db.transaction().execute(async (trx) => {
+        if (!mayLose(await unsyncedChanges(trx))) return false;
+        await trx.deleteFrom('meals').where('ownerId', 'is not', null).execute();
+        await trx.deleteFrom('tombstones').execute();
+        await trx.deleteFrom('account').execute();
+        await trx.insertInto('erasures').defaultValues().execute();
+        return true;
+      }),
+  };
+}

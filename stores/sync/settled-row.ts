@@ -1,0 +1,96 @@
+import type { Insertable, Selectable } from 'kysely';
+
+import { mealPhoto } from '@/domain/photo';
+import { searchTextOf } from '@/domain/search';
+import {
+  isSameVersion,
+  merge,
+  missingFrom,
+  VERSION_FIELDS,
+  type MealVersion,
+} from '@/domain/sync-merge';
+import { PLACE_FIELDS } from '@/domain/sync-place';
+import type { WireEntry } from '@/domain/wire';
+
+import type { Schema } from '../schema';
+import { toLostValues, toVersion } from './sync-rows';
+
+export const SETTLED_COLUMNS = [
+  ...VERSION_FIELDS,
+  'ownerId',
+  'deletedAt',
+  'searchText',
+  'photoId',
+  'photoState',
+  'photoLocalUri',
+  'awaiting',
+  'revision',
+  'syncedRevision',
+  'sharedRevision',
+  'serverVersion',
+  'syncFailure',
+  'lostValues',
+] as const;
+
+export type Row = Pick<Selectable<Schema['meals']>, (typeof SETTLED_COLUMNS)[number]>;
+
+/** What the server holds of a meal. */
+export type Held = { ownerId: string; serverVersion: number; entry: WireEntry };
+
+const versionColumns = (version: MealVersion) => ({
+  ...version,
+  wouldEatAgain: version.wouldEatAgain ? (1 as const) : (0 as const),
+  searchText: searchTextOf(version),
+});
+
+/** A meal that is new to this phone. One that it knows to be deleted goes back as a delete. */
+export function newRow({ entry, ...held }: Held, photoId: string, deletedAt: string | null): Row {
+  return {
+    ...versionColumns(entry),
+    ...mealPhoto(photoId, 'remote'),
+    ...held,
+    deletedAt,
+    awaiting: null,
+    revision: 1,
+    syncedRevision: deletedAt ? 0 : 1,
+    sharedRevision: 1,
+    syncFailure: null,
+    lostValues: null,
+  };
+}
+
+type Settled = {
+  row: Row;
+  /** Takes the place of the meal's rows in `sharedVersions`. Without it, they stay. */
+  shared?: Insertable<Schema['sharedVersions']>[];
+};
+
+/** A meal merged with the server's. It stays pending for as long as the two differ. */
+export function settledRow(
+  local: Row,
+  earlier: MealVersion[],
+  { entry, ...held }: Held,
+  newId: () => string,
+): Settled {
+  const mine = toVersion(local);
+  const isShared = local.sharedRevision === local.revision;
+  const outcome = merge(mine, entry, isShared ? [...earlier, mine] : earlier);
+  if (!outcome) return { row: { ...local, ...held, syncedRevision: 0 } };
+
+  const { merged } = outcome;
+  const agreed = isSameVersion(merged, entry);
+  const lost = missingFrom(merged, { ...toLostValues(local.lostValues), ...outcome.lost });
+  const row: Row = {
+    ...local,
+    ...versionColumns(merged),
+    ...(merged.photoRemoteKey !== mine.photoRemoteKey && mealPhoto(newId(), 'remote')),
+    ...held,
+    awaiting: PLACE_FIELDS.every((field) => merged[field] === mine[field]) ? local.awaiting : null,
+    syncedRevision: agreed ? local.revision : 0,
+    sharedRevision: agreed ? local.revision : 0,
+    syncFailure: null,
+    lostValues: lost && JSON.stringify(lost),
+  };
+  if (agreed) return { row, shared: [] };
+  return { row, shared: [{ ...entry, wouldEatAgain: entry.wouldEatAgain ? 1 : 0, revision: 0 }] };
+}
