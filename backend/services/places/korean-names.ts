@@ -14,12 +14,19 @@ function everydayName(neighbourhood: string): string {
   );
 }
 
+const BEFORE_A_VOWEL: Record<string, string> = { k: 'g', p: 'b', l: 'r' };
+
+/**
+ * es-hangul spells everyday speech, which drops an h (묵호 as "muko") and adds an n (안양 as
+ * "annyang"). Place names do neither, so a word is cut before each ㅎ and each silent ㅇ.
+ */
 function romanisedWord(word: string): string {
-  // A name keeps the h that speech would merge away: 묵호 is Mukho.
   const spelt = word
-    .split(/(?=[하-힣])/)
+    .split(/(?=[아-잏하-힣])/)
     .map((part) => romanize(part))
-    .join('');
+    .join(' ')
+    .replace(/[kpl](?= [^h])/g, (letter) => BEFORE_A_VOWEL[letter] ?? letter)
+    .replaceAll(' ', '');
   return spelt.charAt(0).toUpperCase() + spelt.slice(1);
 }
 
