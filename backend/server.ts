@@ -70,8 +70,14 @@ export function createServer({ log, trustProxy }: ServerOptions) {
     return503OnClosing: false,
     frameworkErrors: sendError,
   });
-  app.addHook('onRequest', async (_request, reply) => {
+  let closing = false;
+  app.addHook('preClose', async () => {
+    closing = true;
+  });
+  app.addHook('onSend', async (_request, reply) => {
     reply.headers(HEADERS);
+    // A connection that was busy when the stop began would otherwise be kept alive, and hold it up.
+    if (closing) reply.header('connection', 'close');
   });
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(async () => {

@@ -33,12 +33,21 @@ export async function lockDiary(
 
     hasCheckpoint: (checkpoint) => hasCheckpoint(db, userId, checkpoint),
 
+    // One probe for each ID. Given a list, the planner scans any diary that it believes is small.
     findEntries: (ids) =>
       db
-        .selectFrom('entries')
-        .select(['id', 'version', 'photoKey', 'body'])
-        .where('userId', '=', userId)
-        .where('id', '=', sql<string>`any(${lines(ids)}::uuid[])`)
+        .selectFrom(
+          sql<{ id: string }>`unnest(${lines(ids)}::uuid[])`.as<'wanted'>(sql`wanted(id)`),
+        )
+        .crossJoinLateral(({ selectFrom }) =>
+          selectFrom('entries')
+            .select(['entries.id', 'version', 'photoKey', 'body'])
+            .where('userId', '=', userId)
+            .whereRef('entries.id', '=', 'wanted.id')
+            .limit(1)
+            .as('found'),
+        )
+        .selectAll('found')
         .execute(),
 
     async append(rows, next) {

@@ -3,7 +3,7 @@ import { Pool, TypeOverrides, types } from 'pg';
 
 import { migrate } from './migrate';
 import { hasCheckpoint, lockDiary, selectHead } from './postgres-diary';
-import type { Store } from './store';
+import type { Store, User } from './store';
 import { USER_COLUMNS, type Tables } from './tables';
 
 function connect(url: string, onLostConnection: (error: Error) => void): Kysely<Tables> {
@@ -15,6 +15,20 @@ function connect(url: string, onLostConnection: (error: Error) => void): Kysely<
   pool.on('error', () => {});
   return new Kysely({ dialect: new PostgresDialect({ pool }), plugins: [new CamelCasePlugin()] });
 }
+
+const saveUser = (db: Kysely<Tables>, user: User) =>
+  db
+    .insertInto('users')
+    .values(user)
+    .onConflict((conflict) =>
+      conflict.column('id').doUpdateSet(({ fn }) => ({
+        displayName: fn.coalesce('excluded.displayName', 'users.displayName'),
+        email: fn.coalesce('excluded.email', 'users.email'),
+        sealedGrant: fn.coalesce('excluded.sealedGrant', 'users.sealedGrant'),
+      })),
+    )
+    .returning(USER_COLUMNS)
+    .executeTakeFirstOrThrow();
 
 /** Connects, and brings the schema up to date. */
 export async function openPostgresStore(
@@ -71,23 +85,14 @@ export async function openPostgresStore(
       await db.deleteFrom('signInTickets').where('expiresAt', '<=', now).execute();
     },
 
-    saveUser: (user) =>
-      db
-        .insertInto('users')
-        .values(user)
-        .onConflict((conflict) =>
-          conflict.column('id').doUpdateSet(({ fn }) => ({
-            displayName: fn.coalesce('excluded.displayName', 'users.displayName'),
-            email: fn.coalesce('excluded.email', 'users.email'),
-            sealedGrant: fn.coalesce('excluded.sealedGrant', 'users.sealedGrant'),
-          })),
-        )
-        .returning(USER_COLUMNS)
-        .executeTakeFirstOrThrow(),
+    saveUser: (user) => saveUser(db, user),
 
-    async addSession(tokenHash, userId) {
-      await db.insertInto('sessions').values({ tokenHash, userId }).execute();
-    },
+    addSession: (tokenHash, user) =>
+      db.transaction().execute(async (transaction) => {
+        const saved = await saveUser(transaction, user);
+        await transaction.insertInto('sessions').values({ tokenHash, userId: user.id }).execute();
+        return saved;
+      }),
 
     async findSessionUser(tokenHash) {
       const session = await db

@@ -65,7 +65,8 @@ export interface Store {
 
   /** Creates or updates the user. A null never replaces a stored value. */
   saveUser(user: User): Promise<User>;
-  addSession(tokenHash: string, userId: string): Promise<void>;
+  /** Saves the user too, in one step that an account deletion can't come between. */
+  addSession(tokenHash: string, user: User): Promise<User>;
   findSessionUser(tokenHash: string): Promise<string | undefined>;
   deleteSession(tokenHash: string): Promise<void>;
 

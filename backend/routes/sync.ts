@@ -15,6 +15,8 @@ const pushSchema = z.object({
   changes: z.custom<unknown[]>(Array.isArray),
 });
 
+const changeSchema = z.compile(pushedChangeSchema);
+
 const pullSchema = z.object({
   since: z.pipe(z.string().check(z.regex(/^\d{1,15}$/)), z.transform(Number)),
   checkpoint: z.optional(z.union([checkpointSchema, z.literal('')])),
@@ -29,7 +31,7 @@ export const syncRoutes: Routes = async (app, { parts, rates }) => {
       if (changes.length > MAX_PUSH_CHANGES) {
         throw new Refusal('too_large', `A push may hold at most ${MAX_PUSH_CHANGES} changes.`);
       }
-      const parsed = changes.map((change) => pushedChangeSchema.safeParse(change).data);
+      const parsed = changes.map((change) => changeSchema.safeParse(change).data);
       return push(parts, request.userId, parsed, checkpoint);
     },
   );
@@ -39,7 +41,7 @@ export const syncRoutes: Routes = async (app, { parts, rates }) => {
     const { rows, ...page } = await pull(parts, request.userId, since, checkpoint);
     // Entries are stored as the JSON that goes out, so a page is joined and never parsed.
     const changes = rows.map((row) => `{"version":${row.version},"entry":${row.body}}`);
-    reply.type('application/json');
-    return `{"changes":[${changes.join(',')}],${JSON.stringify(page).slice(1)}`;
+    reply.type('application/json; charset=utf-8');
+    return Buffer.from(`{"changes":[${changes.join(',')}],${JSON.stringify(page).slice(1)}`);
   });
 };

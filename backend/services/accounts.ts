@@ -29,22 +29,22 @@ function profileText(text: string | null | undefined): string | null {
   return printable?.normalize().trim() || null;
 }
 
-export async function saveUser(parts: Parts, identity: Identity): Promise<User> {
+export async function userFrom(parts: Parts, identity: Identity): Promise<User> {
   const { provider, refreshToken } = identity;
   const keepsGrant = refreshToken && parts.providers[provider].revoke;
-  return parts.store.saveUser({
+  return {
     id: userIdFor(identity),
     provider,
     displayName: profileText(identity.name),
     email: profileText(identity.email),
     sealedGrant: keepsGrant ? await seal(refreshToken, parts.grantSecret) : null,
-  });
+  };
 }
 
 export async function openSession(parts: Parts, identity: Identity): Promise<SignInReply> {
-  const { id, provider, displayName, email } = await saveUser(parts, identity);
   const token = randomToken();
-  await parts.store.addSession(sha256(token), id);
+  const user = await userFrom(parts, identity);
+  const { id, provider, displayName, email } = await parts.store.addSession(sha256(token), user);
   return { token, userId: id, provider, displayName, email };
 }
 

@@ -9,6 +9,9 @@ const MAX_PHOTO_EDGE = 4096;
 const UPLOAD_GRACE_MS = 24 * 60 * 60_000;
 const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
 
+// Each photo is decoded once, so a cache would only keep it in memory.
+sharp.cache(false);
+
 function refuseAsNotJpeg(): never {
   throw new Refusal('not_jpeg', 'The photo is not a complete JPEG.');
 }
@@ -22,7 +25,12 @@ async function checkJpeg(bytes: Buffer): Promise<void> {
   if (Math.max(width, height) > MAX_PHOTO_EDGE) {
     throw new Refusal('too_large', `A photo may be at most ${MAX_PHOTO_EDGE} px on a side.`);
   }
-  await image.raw().toBuffer().catch(refuseAsNotJpeg);
+  // A JPEG decodes from the top, so its last row can be had only if all the rest is sound.
+  await image
+    .extract({ left: 0, top: height - 1, width, height: 1 })
+    .raw()
+    .toBuffer()
+    .catch(refuseAsNotJpeg);
 }
 
 export async function savePhoto({ store, photos }: Parts, userId: string, jpeg: Buffer) {

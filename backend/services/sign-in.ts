@@ -2,7 +2,7 @@ import type { Attempt } from '@/backend/db/store';
 import type { Provider } from '@/domain/account';
 import type { SignInReply, SignInRequest } from '@/domain/wire';
 
-import { openSession, saveUser } from './accounts';
+import { openSession, userFrom } from './accounts';
 import type { Parts } from './parts';
 import { Refusal } from './refusal';
 import { randomToken, sha256 } from './secrets';
@@ -56,8 +56,9 @@ async function outcomeOf(
     const client = parts.providers[provider];
     const { idToken, refreshToken } = await client.exchange(code, callbackUrl(parts, provider));
     const claims = await client.verify(idToken, challenge);
+    const identity = { ...claims, provider, name: claims.name ?? name, refreshToken };
     // Saved now, since Apple won't repeat the name if the app misses this return.
-    await saveUser(parts, { ...claims, provider, name: claims.name ?? name, refreshToken });
+    await parts.store.saveUser(await userFrom(parts, identity));
     await parts.store.addTicket(sha256(idToken), stepExpiry());
     return ['id_token', idToken];
   } catch (err) {

@@ -34,19 +34,20 @@ export async function pull(
   if (since > head.version) throw historyChanged();
   await checkHistory({ head, hasCheckpoint: (mark) => store.hasCheckpoint(userId, mark) }, seen);
 
-  // Stopping at the head keeps out rows that are newer than the checkpoint in this reply.
-  const found =
-    since < head.version
-      ? await store.listChanges(userId, since, head.version, MAX_PULL_CHANGES + 1)
-      : [];
-  const rows = found.slice(0, MAX_PULL_CHANGES);
-  const cutAt = found.length > rows.length ? rows.at(-1) : undefined;
-  return {
-    rows,
-    cursor: cutAt?.version ?? head.version,
-    hasMore: cutAt !== undefined,
-    checkpoint: head.checkpoint,
-  };
+  // Each query covers a bounded span of versions, so no query plan can sort a whole diary for one
+  // page. The last span ends at the head, so no row is newer than this reply's checkpoint.
+  const rows: ChangeRow[] = [];
+  let cursor = since;
+  for (
+    let span = MAX_PULL_CHANGES;
+    cursor < head.version && rows.length < MAX_PULL_CHANGES;
+    span *= 4
+  ) {
+    const upTo = Math.min(cursor + span, head.version);
+    rows.push(...(await store.listChanges(userId, cursor, upTo, MAX_PULL_CHANGES - rows.length)));
+    cursor = rows[MAX_PULL_CHANGES - 1]?.version ?? upTo;
+  }
+  return { rows, cursor, hasMore: cursor < head.version, checkpoint: head.checkpoint };
 }
 
 /** Asks the files themselves, since the folder may have been restored apart from the database. */

@@ -120,8 +120,9 @@ export function createMemoryStore(): MemoryStore {
       return diary.user;
     },
 
-    async addSession(tokenHash, userId) {
-      data.sessions.set(tokenHash, userId);
+    addSession(tokenHash, user) {
+      data.sessions.set(tokenHash, user.id);
+      return this.saveUser(user);
     },
 
     findSessionUser: async (tokenHash) => data.sessions.get(tokenHash),

@@ -52,12 +52,20 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('photo_key', opaque)
     .addColumn('body', 'text', required)
     .addPrimaryKeyConstraint('entries_pkey', ['user_id', 'id'])
-    .addUniqueConstraint('entries_by_version', ['user_id', 'version'])
+    .execute();
+  // Partial, so that neither can be picked for a look-up by ID while statistics lag a first sync.
+  await schema
+    .createIndex('entries_by_version')
+    .unique()
+    .on('entries')
+    .columns(['user_id', 'version'])
+    .where('version', '>', 0)
     .execute();
   await schema
     .createIndex('entries_by_photo')
     .on('entries')
     .columns(['user_id', 'photo_key'])
+    .where('photo_key', 'is not', null)
     .execute();
 
   await schema
