@@ -6,6 +6,7 @@ import { clock } from './clock';
 import type { Device } from './device';
 import { haptics } from './haptics';
 import { images } from './images';
+import { links } from './links';
 import { signals } from './signals';
 
 /** The services that every entry point takes as they are. */
@@ -15,6 +16,7 @@ export const portable = {
   images,
   keyValues: AsyncStorage,
   languages: () => getLocales().flatMap((locale) => locale.languageCode ?? []),
+  links,
   newId: () => randomUUID(),
   signals,
 } satisfies Partial<Device>;

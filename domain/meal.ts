@@ -7,7 +7,8 @@ export const GUEST_LIMIT = 50;
 export const TITLE_MAX_LENGTH = 80;
 export const NOTE_MAX_LENGTH = 2000;
 export const PLACE_NAME_MAX_LENGTH = 120;
-export const MAX_RATING = 5;
+export const RATINGS = [1, 2, 3, 4, 5] as const;
+export const MAX_RATING = RATINGS.length;
 
 export const NUTRIENTS = {
   calories: { unit: 'kcal', max: 10_000, whole: true },
@@ -19,6 +20,7 @@ export const NUTRIENTS = {
   sodiumMg: { unit: 'mg', max: 50_000, whole: true },
 } as const;
 export type Nutrient = keyof typeof NUTRIENTS;
+export const NUTRIENT_NAMES = Object.keys(NUTRIENTS) as Nutrient[];
 
 export type Coordinates = { lat: number; lng: number };
 

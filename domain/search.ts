@@ -3,6 +3,7 @@ import { assemble, disassemble } from 'es-hangul';
 import type { MealDetails } from './meal-schema';
 
 export const MAX_SEARCH_LENGTH = 200;
+export const isSearchTooLong = (query: string) => query.length > MAX_SEARCH_LENGTH;
 
 const FIRST_SYLLABLE = 0xac00;
 const FIRST_INITIAL = 0x1100;

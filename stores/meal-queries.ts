@@ -1,11 +1,12 @@
 import { sql, type SqlBool } from 'kysely';
 
+import type { LngLat } from '@/domain/bounds';
 import type { MealEntry } from '@/domain/meal';
-import type { MealFilter, Sort } from '@/domain/meal-query';
-import { MAX_SEARCH_LENGTH, searchTerms, type SearchTerm } from '@/domain/search';
+import { isByDate, type MealFilter, type Sort } from '@/domain/meal-query';
+import { isSearchTooLong, searchTerms, type SearchTerm } from '@/domain/search';
 
 import type { Database } from './database';
-import { ENTRY_COLUMNS, toEntry, type liveMeals } from './meal-rows';
+import { ENTRY_COLUMNS, toEntry, liveMeals } from './meal-rows';
 import type { Schema } from './schema';
 
 /** The sort key of a page's last row. */
@@ -19,8 +20,8 @@ function matches({ literal, globs }: SearchTerm) {
   return sql<SqlBool>`${contains} and (${sql.join(endings, sql` or `)})`;
 }
 
-function filtered(db: Database, { search, mealTypes, wouldEatAgain }: MealFilter) {
-  if (search.length > MAX_SEARCH_LENGTH) throw new RangeError('The search is too long');
+function filtered(db: Database, { search, mealTypes, wouldEatAgain, place }: MealFilter) {
+  if (isSearchTooLong(search)) return liveMeals(db).where(sql<SqlBool>`false`);
   const terms = searchTerms(search);
   // A search reads every row, and the table's own order is the quickest way through them.
   const table = sql<Schema['meals']>`(select * from meals not indexed)`.as('meals');
@@ -29,6 +30,11 @@ function filtered(db: Database, { search, mealTypes, wouldEatAgain }: MealFilter
   ).where('deletedAt', 'is', null);
   for (const term of terms) query = query.where(matches(term));
   if (mealTypes.length > 0) query = query.where('mealType', 'in', mealTypes);
+  if (place) query = query.where('lat', 'is not', null).where('lng', 'is not', null);
+  if (place && place !== 'any') {
+    const { west, south, east, north } = place;
+    query = query.where((eb) => eb.between('lat', south, north).and(eb.between('lng', west, east)));
+  }
   return wouldEatAgain ? query.where('wouldEatAgain', '=', 1) : query;
 }
 
@@ -42,7 +48,7 @@ export function createMealQueries(db: Database) {
       after: PageCursor | null = null,
     ): Promise<MealPage> {
       // Each rank column puts missing values last when read from high to low.
-      const rank = sort === 'newest' || sort === 'oldest' ? 'localDay' : (`${sort}Rank` as const);
+      const rank = isByDate(sort) ? 'localDay' : (`${sort}Rank` as const);
       const direction = sort === 'oldest' ? 'asc' : 'desc';
       let query = filtered(db, filter)
         .select([...ENTRY_COLUMNS, sql.ref<string | number>(rank).as('rank')])
@@ -60,6 +66,14 @@ export function createMealQueries(db: Database) {
         entries: rows.map(({ rank: _rank, ...row }) => toEntry(row)),
         next: last ? [last.rank, last.capturedAt, last.id] : null,
       };
+    },
+
+    /** Where each matching meal was. One JSON value crosses the bridge far faster than rows do. */
+    async places(filter: MealFilter): Promise<LngLat[]> {
+      const { json } = await filtered(db, { ...filter, place: 'any' })
+        .select(sql<string>`json_group_array(json_array(lng, lat))`.as('json'))
+        .executeTakeFirstOrThrow();
+      return JSON.parse(json);
     },
   };
 }

@@ -1,0 +1,42 @@
+import { useIsFocused } from '@react-navigation/native';
+import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
+
+import { useServices } from '@/context/services-context';
+import { useTheme } from '@/context/theme-context';
+import type { MealFilter } from '@/domain/meal-query';
+import { createPins } from '@/domain/pins';
+import { areTilesServed, tileSource } from '@/services/map-tiles';
+import { NOT_FROM_THE_DIARY } from '@/services/read-cache';
+
+import { useOnline } from './use-presence';
+
+const PROBE_AGAIN_MS = 30_000;
+
+export function usePins(filter: MealFilter) {
+  const { queries } = useServices().stores;
+  return useQuery({
+    queryKey: ['pins', filter],
+    queryFn: async () => ({ filter, pins: createPins(await queries.places(filter)) }),
+    placeholderData: keepPreviousData,
+    subscribed: useIsFocused(),
+  });
+}
+
+/** The tiles for the theme and language in use, and whether only cached ones can be had. */
+export function useTiles() {
+  const { mapbox } = useServices().device.maps;
+  const { language, scheme } = useTheme();
+  const online = useOnline();
+  const source = mapbox && tileSource(mapbox, language, scheme);
+  const { data: served } = useQuery({
+    queryKey: ['tilesServed', source, online],
+    queryFn: source && online ? () => areTilesServed(source) : skipToken,
+    staleTime: PROBE_AGAIN_MS,
+    refetchInterval: (query) => query.state.data === false && PROBE_AGAIN_MS,
+    meta: NOT_FROM_THE_DIARY,
+  });
+  return {
+    tiles: source && { ...source, cachedOnly: !served },
+    offline: !online || served === false,
+  };
+}

@@ -1,0 +1,59 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { Device } from '@/device/device';
+
+import { createAccountServices } from './account';
+import { createApi } from './api-client';
+import { createChore } from './chore';
+import { createCore } from './core';
+import { createDrafts } from './drafts';
+import { createImporter } from './importer';
+import { createLocationTagger } from './location-tagger';
+import { startNamingPlaces } from './place-names';
+import { createReadCache } from './read-cache';
+import { createShutter } from './shutter';
+import { createTranslator } from './translator';
+import { tryAgainLater } from './try-again-later';
+
+export function createServices(device: Device) {
+  const core = createCore(device);
+  const { i18n, language } = createTranslator(core);
+  const readCache = createReadCache(core.stores.events);
+  const tagger = createLocationTagger(core);
+  const api = createApi(device.apiUrl);
+  const { start: startAccount, ...accountServices } = createAccountServices(core, api);
+  const diary = createStore<'opening' | 'open' | 'failed'>(() => 'opening');
+
+  accountServices.account.onErased(() => {
+    readCache.removeQueries({ type: 'inactive' });
+    device.maps.tileCache.clear().catch(tryAgainLater);
+  });
+
+  /** Opens the diary, and only then starts the work that goes on behind the screens. */
+  const open = createChore(async () => {
+    if (diary.getState() === 'open') return;
+    try {
+      await core.open();
+    } catch {
+      return diary.setState('failed');
+    }
+    diary.setState('open');
+    void startAccount();
+    void startNamingPlaces(core, api, language);
+    await device.maps.tileCache.prune();
+  });
+
+  return {
+    ...core,
+    ...accountServices,
+    diary: { state: diary, open },
+    drafts: createDrafts(core, readCache),
+    i18n,
+    importer: createImporter(core),
+    readCache,
+    shutter: createShutter(core, tagger),
+    tagger,
+  };
+}
+
+export type Services = ReturnType<typeof createServices>;
