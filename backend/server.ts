@@ -70,6 +70,9 @@ export function createServer({ log, trustProxy }: ServerOptions) {
     return503OnClosing: false,
     frameworkErrors: sendError,
   });
+  // Some clients name a content type on every request, which would make an empty DELETE a 400.
+  app.addHttpMethod('DELETE', { hasBody: false, overrideExisting: true });
+
   let closing = false;
   app.addHook('preClose', async () => {
     closing = true;

@@ -1,4 +1,4 @@
-import { access } from 'node:fs';
+import { access, accessSync, constants } from 'node:fs';
 import { mkdir, readFile, rm } from 'node:fs/promises';
 import path from 'node:path';
 import writeFileAtomic from 'write-file-atomic';
@@ -17,6 +17,7 @@ export async function openPhotoFolder(root: string): Promise<PhotoFiles> {
   const folder = (userId: string) => path.join(root, userId);
   const file = (userId: string, key: string) => path.join(root, userId, `${key}.jpg`);
   await mkdir(root, { recursive: true, mode: 0o700 });
+  accessSync(root, constants.W_OK);
 
   return {
     async write(userId, key, jpeg) {

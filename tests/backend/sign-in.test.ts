@@ -139,7 +139,8 @@ onBothStores('sign-in', (backend) => {
     const leaving = await newUser(backend);
     const staying = phone(backend.url, await backend.signIn(leaving.email));
     const { entry } = await leaving.addMeal();
-    assert.equal((await leaving.send('DELETE', '/auth/session')).status, 204);
+    const headers = { 'content-type': 'application/json' };
+    assert.equal((await leaving.send('DELETE', '/auth/session', { headers })).status, 204);
 
     for (const token of [leaving.token, 'made-up', undefined]) {
       for (const route of [
