@@ -25,9 +25,18 @@ const changedField = ({ version, changed }: Side, field: keyof MealVersion) =>
 const pick = (values: LostValues, fields: (keyof MealDetails)[]): LostValues =>
   Object.fromEntries(fields.map((field) => [field, values[field]]));
 
+// A pin's first name looks the same whether typed or looked up, so beside an edit it counts.
+const mayHaveTypedName = (from: MealVersion, to: MealVersion) =>
+  to.locationSource === 'manual' &&
+  to.placeName !== from.placeName &&
+  to.updatedAt > from.updatedAt;
+
+const editedPlace = (from: MealVersion, to: MealVersion) =>
+  !isAutomaticStep(from, to) || mayHaveTypedName(from, to);
+
 function editsOf(side: Side): LostValues {
   const fields = SINGLE_FIELDS.filter((field) => changedField(side, field));
-  const moved = side.changed((start) => !isAutomaticStep(start, side.version));
+  const moved = side.changed((start) => editedPlace(start, side.version));
   return { ...pick(side.version, fields), ...(moved && placeOf(side.version)) };
 }
 
@@ -66,5 +75,6 @@ export function merge(
       merged.updatedAt = stampAfter(theirs.updatedAt, 0);
     }
   }
-  return { merged, lost: missingFrom(merged, editsOf(loser)) };
+  const loserWasEdited = loser.version.updatedAt !== shared[0]?.updatedAt;
+  return { merged, lost: loserWasEdited ? missingFrom(merged, editsOf(loser)) : null };
 }

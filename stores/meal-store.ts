@@ -62,6 +62,8 @@ function editedColumns(entry: MealEntry, edit: Partial<MealDetails>): Columns | 
     columns.awaiting = edited.lat !== null && edited.placeName === null ? 'name' : null;
   } else if ('placeName' in changes) {
     columns.awaiting = null;
+    // So that sync can tell a typed name from one that the app looked up.
+    if (entry.locationSource === 'auto') columns.locationSource = 'manual';
   }
   return columns;
 }

@@ -41,5 +41,5 @@ export type Schema = {
   /** Confirmed deletes, so that a server restored from a backup can't bring a meal back. */
   tombstones: Tombstone;
   /** The earlier versions of a pending meal that the server may hold. Triggers keep it. */
-  sharedVersions: Omit<MealVersion, 'wouldEatAgain'> & { wouldEatAgain: 0 | 1; revision: number };
+  sharedVersions: Omit<MealVersion, 'wouldEatAgain'> & { wouldEatAgain: 0 | 1 };
 };

@@ -3,7 +3,7 @@ const LIVE = 'where deletedAt is null';
 const ORDER_TAIL = 'capturedAt, id, mealType, wouldEatAgain';
 const SHARED_COLUMNS = `id, photoRemoteKey, capturedAt, utcOffsetMin, mealType, title, note, rating,
   wouldEatAgain, calories, proteinG, carbsG, fatG, fiberG, sugarG, sodiumMg, lat, lng, placeName,
-  locationSource, createdAt, updatedAt, revision`;
+  locationSource, createdAt, updatedAt`;
 
 export const diary = [
   `create table meals (
@@ -91,7 +91,7 @@ export const diary = [
   `create table tombstones (id text primary key, deletedAt text not null) strict, without rowid`,
 
   `create table sharedVersions as select ${SHARED_COLUMNS} from meals`,
-  `create index sharedVersionsByMeal on sharedVersions (id, revision)`,
+  `create index sharedVersionsByMeal on sharedVersions (id, updatedAt)`,
   `create trigger keepSharedVersion before update of revision on meals
   when old.revision = old.sharedRevision and new.revision > old.revision begin
     insert into sharedVersions select ${SHARED_COLUMNS} from meals where id = old.id;

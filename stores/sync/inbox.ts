@@ -36,7 +36,7 @@ async function addMeals(trx: Database, meals: Held[], newId: () => string) {
 
 async function earlierVersions(trx: Database, ids: string[]): Promise<MealVersion[]> {
   const query = trx.selectFrom('sharedVersions').selectAll().where('id', 'in', ids);
-  return (await query.orderBy('id').orderBy('revision').execute()).map(toVersion);
+  return (await query.orderBy('id').orderBy('updatedAt').execute()).map(toVersion);
 }
 
 /** Only a push has the server check that it holds the photo too, which a restored one may not. */

@@ -1,4 +1,4 @@
-import type { Insertable, Selectable } from 'kysely';
+import type { Selectable } from 'kysely';
 
 import { mealPhoto } from '@/domain/photo';
 import { searchTextOf } from '@/domain/search';
@@ -13,7 +13,7 @@ import { PLACE_FIELDS } from '@/domain/sync-place';
 import type { WireEntry } from '@/domain/wire';
 
 import type { Schema } from '../schema';
-import { toLostValues, toVersion } from './sync-rows';
+import { fromVersion, toLostValues, toVersion } from './sync-rows';
 
 export const SETTLED_COLUMNS = [
   ...VERSION_FIELDS,
@@ -38,8 +38,7 @@ export type Row = Pick<Selectable<Schema['meals']>, (typeof SETTLED_COLUMNS)[num
 export type Held = { ownerId: string; serverVersion: number; entry: WireEntry };
 
 const versionColumns = (version: MealVersion) => ({
-  ...version,
-  wouldEatAgain: version.wouldEatAgain ? (1 as const) : (0 as const),
+  ...fromVersion(version),
   searchText: searchTextOf(version),
 });
 
@@ -62,7 +61,7 @@ export function newRow({ entry, ...held }: Held, photoId: string, deletedAt: str
 type Settled = {
   row: Row;
   /** Takes the place of the meal's rows in `sharedVersions`. Without it, they stay. */
-  shared?: Insertable<Schema['sharedVersions']>[];
+  shared?: Schema['sharedVersions'][];
 };
 
 /** A meal merged with the server's. It stays pending for as long as the two differ. */
@@ -73,8 +72,8 @@ export function settledRow(
   newId: () => string,
 ): Settled {
   const mine = toVersion(local);
-  const isShared = local.sharedRevision === local.revision;
-  const outcome = merge(mine, entry, isShared ? [...earlier, mine] : earlier);
+  const shared = local.sharedRevision === local.revision ? [...earlier, mine] : earlier;
+  const outcome = merge(mine, entry, shared);
   if (!outcome) return { row: { ...local, ...held, syncedRevision: 0 } };
 
   const { merged } = outcome;
@@ -92,5 +91,7 @@ export function settledRow(
     lostValues: lost && JSON.stringify(lost),
   };
   if (agreed) return { row, shared: [] };
-  return { row, shared: [{ ...entry, wouldEatAgain: entry.wouldEatAgain ? 1 : 0, revision: 0 }] };
+  // A restored server may yet get one of the later versions back, from a phone that pulled it.
+  const later = shared.filter(({ updatedAt }) => updatedAt >= entry.updatedAt);
+  return { row, shared: [entry, ...later].map(fromVersion) };
 }

@@ -1,6 +1,6 @@
 import { sql, type SqlBool } from 'kysely';
 
-import type { LostValues, MealVersion } from '@/domain/sync-merge';
+import { VERSION_FIELDS, type LostValues, type MealVersion } from '@/domain/sync-merge';
 
 import type { Schema } from '../schema';
 
@@ -8,9 +8,16 @@ import type { Schema } from '../schema';
 export const isPending = sql<SqlBool>`ownerId is not null and revision > syncedRevision`;
 export const lacksPhoto = sql<SqlBool>`deletedAt is null and photoState = 'remote'`;
 
-export const toVersion = (row: Omit<Schema['sharedVersions'], 'revision'>): MealVersion => ({
+type VersionRow = Schema['sharedVersions'];
+
+export const toVersion = (row: VersionRow): MealVersion => ({
   ...row,
   wouldEatAgain: row.wouldEatAgain === 1,
 });
+
+export function fromVersion(version: MealVersion): VersionRow {
+  const fields = Object.fromEntries(VERSION_FIELDS.map((field) => [field, version[field]]));
+  return { ...(fields as MealVersion), wouldEatAgain: version.wouldEatAgain ? 1 : 0 };
+}
 
 export const toLostValues = (json: string | null): LostValues | null => JSON.parse(json ?? 'null');

@@ -26,6 +26,13 @@ async function clash() {
   return { a, b, id };
 }
 
+async function withUnnamedPlace(source) {
+  const { a, b, id } = await world.pair(source === 'manual' ? pinAt(SEONGSU.lat, SEONGSU.lng) : {});
+  await a.places.applyFix(id, SEONGSU);
+  await sync(a, b);
+  return { a, b, id };
+}
+
 describe('a clash', () => {
   for (const finder of ['loser', 'winner']) {
     test(`found by the ${finder} syncs the later edit, and keeps the other there`, async () => {
@@ -142,14 +149,34 @@ for (const order of ['before', 'after']) {
     });
 
     test('a name does not bring back a removed location', async () => {
-      const { a, b, id } = await world.pair();
-      await a.places.applyFix(id, SEONGSU);
-      await sync(a, b);
+      const { a, b, id } = await withUnnamedPlace('auto');
       await b.meals.edit(id, NO_PLACE);
       await a.places.applyName({ id, ...SEONGSU }, 'Seongsu');
       await inOrder(a, b);
       assertSettled([a, b], id, NO_PLACE);
     });
+
+    test('a typed place name beats one that the app looked up', async () => {
+      const { a, b, id } = await withUnnamedPlace('auto');
+      await b.meals.edit(id, { placeName: "Mum's" });
+      await a.places.applyName({ id, ...SEONGSU }, 'Seongsu');
+      await inOrder(a, b);
+      assertSettled([a, b], id, { placeName: "Mum's" });
+    });
+
+    for (const source of ['auto', 'manual']) {
+      test(`a name typed for an unnamed ${source} place can be restored if it loses`, async () => {
+        const { a, b, id } = await withUnnamedPlace(source);
+        await b.meals.edit(id, { placeName: "Mum's" });
+        await a.places.applyName({ id, ...SEONGSU }, 'Seongsu');
+        a.phone.now += DAY_MS;
+        await a.meals.edit(id, { rating: 5 });
+        await inOrder(a, b);
+        await (order === 'before' ? b : a).conflicts.restore(id);
+        await sync(a, b, a);
+        assertSettled([a, b], id, { placeName: "Mum's", rating: 5 });
+      });
+    }
 
     test('a new photo stays, though that edit is later', async () => {
       const { a, b, id, login } = await world.pair();

@@ -2,9 +2,15 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { runSeeds } from './simulation';
-import { keyOf, killedAt, newLogin, NOTHING_LEFT, sync, withBackend } from './sync-app';
+import { keyOf, killedAt, newLogin, NOTHING_LEFT, SEONGSU, sync, withBackend } from './sync-app';
 
 const world = withBackend();
+
+async function syncWithPushFault(app, fault) {
+  world.backend.faults.set(({ path }) => (path === '/sync/push' ? fault : null));
+  await sync(app);
+  world.backend.faults.clear();
+}
 
 test('a restored server empties no phone, and gets back meals, edits, photos and deletes', async () => {
   const { a, b, id, login } = await world.pair({ note: 'old' });
@@ -42,6 +48,36 @@ test('a phone notices a restore after the versions have climbed past its cursor 
 
   assert.equal(a.ids().length, 5);
   assert.deepEqual(c.ids(), a.ids());
+});
+
+test("a phone's own edit is no clash when another phone sends it back", async () => {
+  const { a, b, id } = await world.pair();
+  const backup = world.backend.snapshot();
+  await a.addMeal();
+  await sync(a);
+  await a.meals.edit(id, { note: 'sal' });
+  await syncWithPushFault(a, 'lose-reply');
+  await sync(b);
+  await a.meals.edit(id, { note: 'salty' });
+
+  await backup.restore();
+  await syncWithPushFault(a, 'fail');
+  await sync(b, a, b);
+
+  assert.deepEqual([a.row(id).syncState, b.row(id).note], ['synced', 'salty']);
+});
+
+test('a fix that the server lost is not taken for a removed location', async () => {
+  const { a, id } = await world.pair();
+  const backup = world.backend.snapshot();
+  await a.places.applyFix(id, SEONGSU);
+  await sync(a);
+  await a.meals.edit(id, { rating: 5 });
+
+  await backup.restore();
+  await sync(a);
+
+  assert.deepEqual([a.row(id).lat, a.row(id).syncState], [SEONGSU.lat, 'synced']);
 });
 
 test('a backup from before the account began costs a sign-in, and no meal', async () => {

@@ -93,15 +93,16 @@ async function simulate(world, seed, { restores }, tally) {
 /** Plays three phones of one user through random days, and checks where they end. */
 export async function runSeeds(t, world, { seeds, ...options }) {
   const count = Number(process.env.SEEDS ?? seeds);
-  // Only the seed decides when a phone syncs.
-  t.mock.timers.enable({ apis: ['setTimeout'] });
   const met = {};
   const tally = (event) => (met[event] = (met[event] ?? 0) + 1);
   for (let seed = FIRST_SEED; seed < FIRST_SEED + count; seed += 1) {
+    // Only the seed decides when a phone syncs.
+    t.mock.timers.enable({ apis: ['setTimeout'] });
     await simulate(world, seed, options, tally).catch((error) => {
       t.diagnostic(`Repeat it with FIRST_SEED=${seed} SEEDS=1`);
       throw error;
     });
+    t.mock.timers.reset();
   }
   t.diagnostic(JSON.stringify(met));
   const trouble = ['5xx', 'lost reply', 'late request', 'kill', 'write during a push', 'conflict'];
