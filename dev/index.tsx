@@ -8,6 +8,7 @@ import { createLocator } from '@/device/locator';
 import { portable } from '@/device/portable';
 import { createSignInBrowser } from '@/device/sign-in-browser';
 
+import { Baselines } from './baselines';
 import { declareFonts } from './fonts';
 import { openBrowserDatabase } from './open-database';
 import { pageSetting } from './page-settings';
@@ -18,7 +19,6 @@ import { createMaps } from './stand-ins/maps';
 import { photoPicker } from './stand-ins/photo-picker';
 import { secrets } from './stand-ins/secrets';
 import { system } from './stand-ins/system';
-import { StraightPath } from './straight-path';
 
 // Not one of expo-location's own options: without it, a browser repeats its first fix for ever.
 const FRESH_FIX: object = { maximumAge: 0 };
@@ -42,5 +42,5 @@ const createBrowserApp = () =>
 // The sign-in pop-up comes back to this page, only to hand its result to the app.
 if (maybeCompleteAuthSession().type !== 'success' || !window.opener) {
   declareFonts();
-  registerRootComponent(pageSetting('baseline') ? StraightPath : createBrowserApp());
+  registerRootComponent(pageSetting('baseline') ? Baselines : createBrowserApp());
 }

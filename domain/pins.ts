@@ -12,9 +12,9 @@ import {
 import type { Coordinates } from './meal';
 
 export const MAX_PINS = 200;
-// Meals still together at this zoom, within about 25 m, are at one spot: fixes scatter that much.
+// Meals still together at this zoom, within about 30 m, are at one spot: fixes scatter that much.
 const CLOSEST_ZOOM = 18;
-const CLUSTER_RADIUS = 56;
+const CLUSTER_RADIUS = 64;
 
 export type Pin = Coordinates & { key: string; count: number; clusterId?: number };
 
@@ -39,7 +39,7 @@ export function createPins(places: LngLat[]) {
     frame: frameFitting(boundsOf(places)),
 
     within(view: Bounds, mapWidth: number): Pin[] {
-      const zoom = Math.min(zoomOf(view, mapWidth), CLOSEST_ZOOM);
+      const zoom = Math.min(Math.round(zoomOf(view, mapWidth)), CLOSEST_ZOOM);
       const features = index.getClusters([view.west, view.south, view.east, view.north], zoom);
       return features.slice(0, MAX_PINS).map(({ geometry, properties }) => {
         const [lng, lat] = geometry.coordinates as LngLat;
@@ -53,7 +53,7 @@ export function createPins(places: LngLat[]) {
       if (pin.clusterId === undefined) return { spot: spotOf([[pin.lng, pin.lat]]) };
       const splitsAt = index.getClusterExpansionZoom(pin.clusterId);
       if (splitsAt <= CLOSEST_ZOOM)
-        return { zoomTo: frameAround(pin, degreesAcross(splitsAt + 0.5, mapWidth)) };
+        return { zoomTo: frameAround(pin, degreesAcross(splitsAt, mapWidth)) };
       const meals = index.getLeaves(pin.clusterId, Infinity);
       return { spot: spotOf(meals.map((meal) => meal.geometry.coordinates as LngLat)) };
     },

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -28,7 +28,7 @@ export function EntryActions({ id }: { id: string }) {
 
   async function remove() {
     await stores.meals.remove(id);
-    navigation.goBack();
+    navigation.dispatch(StackActions.popToTop());
   }
 
   return (

@@ -25,7 +25,10 @@ export function SaveGuard({ form: { control, entry, saveFailed } }: { form: Entr
   useEffect(() => {
     if (saveFailed) showToast('error', t('entry.saveFailed'));
   }, [saveFailed, t]);
-  usePreventRemove(Boolean(errors.title ?? errors.note), ({ data }) => setLeaving(data.action));
+  usePreventRemove(Boolean(errors.title ?? errors.note), ({ data: { action } }) =>
+    // Deleting the meal leaves this way, and has asked already.
+    action.type === 'POP_TO_TOP' ? navigation.dispatch(action) : setLeaving(action),
+  );
 
   return (
     <>

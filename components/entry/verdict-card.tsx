@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip } from '@/components/ui/chip';
 import { Icon } from '@/components/ui/icon';
-import { Card } from '@/components/ui/layout';
+import { ListCard, ListRow } from '@/components/ui/list-row';
 import { Tap } from '@/components/ui/tap';
+import { Toggle } from '@/components/ui/toggle';
 import { TOUCH_TARGET } from '@/constants/theme';
 import { useServices } from '@/context/services-context';
 import { RATINGS } from '@/domain/meal';
@@ -22,7 +22,7 @@ export function VerdictCard({ form }: { form: EntryForm }) {
   }
 
   return (
-    <Card style={styles.card}>
+    <ListCard>
       <View role="radiogroup" aria-label={t('entry.rating')} style={styles.stars}>
         {RATINGS.map((star) => {
           const lit = star <= (rating ?? 0);
@@ -35,32 +35,25 @@ export function VerdictCard({ form }: { form: EntryForm }) {
               onPress={() => press(star)}
               style={styles.star}
             >
-              <Icon name={lit ? 'star' : 'star-outline'} size={28} color={lit ? 'star' : 'muted'} />
+              <Icon name={lit ? 'star' : 'star-outline'} size={30} color={lit ? 'star' : 'muted'} />
             </Tap>
           );
         })}
       </View>
-      <Chip
-        label={t('meal.wouldEatAgain')}
+      <ListRow
+        role="switch"
+        aria-checked={again}
         icon="repeat"
-        fill="well"
-        checked={again}
+        label={t('meal.wouldEatAgain')}
+        end={<Toggle on={again} />}
         onPress={() => setAgain(!again)}
       />
-    </Card>
+    </ListCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-around',
-    gap: 0,
-    paddingHorizontal: 6,
-    paddingVertical: 8,
-  },
-  stars: { flexDirection: 'row' },
+  stars: { flexDirection: 'row', marginTop: 6, marginLeft: -9 },
   star: {
     width: TOUCH_TARGET,
     height: TOUCH_TARGET,

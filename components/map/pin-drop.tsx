@@ -64,7 +64,7 @@ export function PinDrop({ entry, start }: { entry: MealEntry; start: Coordinates
         {hasMap && (
           <Button
             label={t('place.confirm')}
-            disabled={!centre}
+            disabled={!centre || locate.busy}
             onPress={() => centre && drop(centre)}
           />
         )}

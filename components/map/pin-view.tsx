@@ -12,7 +12,7 @@ export function PinView({ count }: { count: number }) {
     <View style={styles.target}>
       {count === 1 ? (
         <View style={styles.pin}>
-          <Icon name="restaurant" size={15} color="onInk" />
+          <Icon name="ellipse" size={12} color="surface" />
         </View>
       ) : (
         <View style={[styles.pin, styles.cluster]}>
@@ -40,8 +40,8 @@ const useStyles = themedStyles((colors) => ({
   target: { ...centred, width: TOUCH_TARGET, height: TOUCH_TARGET },
   pin: {
     ...centred,
-    width: 34,
-    height: 34,
+    width: 32,
+    height: 32,
     borderWidth: 3,
     borderRadius: RADIUS.round,
     borderColor: colors.surface,

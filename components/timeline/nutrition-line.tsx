@@ -22,7 +22,7 @@ export function NutritionLine({ entry }: { entry: MealEntry }) {
   const details = others
     .filter(Boolean)
     .map((text) => text.replaceAll(' ', '\u00a0'))
-    .join(' · ');
+    .join('\u00a0· ');
 
   if (!calories && !details) return null;
   return (

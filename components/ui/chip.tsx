@@ -4,7 +4,7 @@ import { RADIUS, TOUCH_TARGET } from '@/constants/theme';
 import { useServices } from '@/context/services-context';
 import { useTheme } from '@/context/theme-context';
 
-import { Icon, type IconName } from './icon';
+import { Icon } from './icon';
 import { Tap } from './tap';
 import { Text } from './text';
 
@@ -15,11 +15,9 @@ type Props = {
   checked?: boolean;
   /** Makes the chip show the value of this field, and open its picker. */
   picks?: string;
-  icon?: IconName;
-  fill?: 'surface' | 'well';
 };
 
-export function Chip({ label, onPress, checked, picks, icon, fill = 'surface' }: Props) {
+export function Chip({ label, onPress, checked, picks }: Props) {
   const { colors } = useTheme();
   const { haptics } = useServices().device;
   const color = checked ? 'onInk' : 'ink';
@@ -34,8 +32,7 @@ export function Chip({ label, onPress, checked, picks, icon, fill = 'surface' }:
         onPress();
       }}
     >
-      <View style={[styles.pill, { backgroundColor: colors[checked ? 'ink' : fill] }]}>
-        {icon && <Icon name={icon} size={16} color={color} />}
+      <View style={[styles.pill, { backgroundColor: colors[checked ? 'ink' : 'surface'] }]}>
         <Text strong color={color} style={styles.label}>
           {label}
         </Text>

@@ -8,6 +8,7 @@ import { DEFAULT_RATES, type Rates } from '@/backend/routes/options';
 import { createServer, type ServerOptions } from '@/backend/server';
 import { openSession } from '@/backend/services/accounts';
 import type { Parts } from '@/backend/services/parts';
+import { loadPlaceNamer } from '@/backend/services/places';
 import { sweep } from '@/backend/services/sweep';
 import { DEFAULT_RETURN_URL } from '@/backend/settings';
 import { PROVIDERS, type Provider } from '@/domain/account';
@@ -56,9 +57,7 @@ export async function startDevBackend(options: DevBackendOptions) {
     providers: testProviders(url),
     // Loaded at the first look-up, so that a test without one starts at once.
     async namePlace(point, language) {
-      placeNamer ??= import('@/backend/services/places').then(({ loadPlaceNamer }) =>
-        loadPlaceNamer(options.boundaryFile),
-      );
+      placeNamer ??= loadPlaceNamer(options.boundaryFile);
       return (await placeNamer)(point, language);
     },
     publicUrl: url,

@@ -27,6 +27,12 @@
       * {
         scrollbar-width: none;
       }
+      /* A covered screen keeps its layout and is out of reach, as it is on a phone. */
+      div[style*='display: none'],
+      div[style*='z-index: -1'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       @media (min-width: 600px) {
         html {
           display: grid;

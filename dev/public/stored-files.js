@@ -11,7 +11,12 @@ async function serve(path) {
   });
 }
 
-addEventListener('install', () => self.skipWaiting());
+addEventListener('install', (event) => {
+  // Other requests must not wait for this worker to wake.
+  const others = { not: { urlPattern: `${PREFIX}*` } };
+  event.waitUntil(event.addRoutes?.({ condition: others, source: 'network' }));
+  self.skipWaiting();
+});
 addEventListener('message', () => self.clients.claim());
 addEventListener('fetch', (event) => {
   const { pathname } = new URL(event.request.url);

@@ -1,0 +1,1 @@
+export { writeCameraFeeds as default } from '@/dev/harness/chromium';
