@@ -1,18 +1,6 @@
-declare module '*.png' {
-  const asset: number;
-  export default asset;
-}
-
-declare module '*.svg' {
-  export { default } from '*.png';
-}
-
-declare module '*.ttf' {
-  export { default } from '*.png';
-}
-
-declare module '*.otf' {
-  export { default } from '*.png';
-}
+// Metro turns each of these files into an asset's ID.
+declare module '*.svg';
+declare module '*.ttf';
+declare module '*.otf';
 
 declare module '*.css';

@@ -54,5 +54,10 @@ module.exports = defineConfig([
     },
   },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
-  { files: ['tests/**'], languageOptions: { globals: globals.jest } },
+  {
+    files: ['tests/**'],
+    languageOptions: { globals: globals.jest },
+    // Playwright reads a fixture's needs from this pattern, even when it has none.
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
 ]);

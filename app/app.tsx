@@ -1,62 +1,28 @@
-import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
-import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState } from 'react';
-import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { useStore } from 'zustand';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 
-import { CrashGuard } from '@/components/ui/crash-guard';
-import { ErrorPage } from '@/components/ui/error-page';
-import { SheetHost } from '@/components/ui/sheet-host';
-import { Toasts } from '@/components/ui/toasts';
-import { AccountPromptProvider } from '@/context/account-prompt-context';
-import { ServicesProvider, useServices } from '@/context/services-context';
-import { ThemeProvider, useTheme } from '@/context/theme-context';
+import { CameraLayer } from '@/components/capture/camera-layer';
 import type { Device } from '@/device/device';
+import { once } from '@/domain/once';
 import { createServices } from '@/services/services';
+import { createViewfinder } from '@/services/viewfinder';
 
-import { Navigation } from './navigation';
+import { Shell } from './shell';
 
-function Screens() {
-  const { diary, stores } = useServices();
-  const { scheme } = useTheme();
-  const diaryFailed = useStore(diary.state, (state) => state === 'failed');
-  const [settingsLoaded, setSettingsLoaded] = useState(false);
-
-  // Only the settings are waited for, so that no frame has the wrong theme or language.
-  useEffect(() => {
-    if (settingsLoaded) hideSplash();
-    else void stores.settings.loaded.then(() => setSettingsLoaded(true));
-  }, [settingsLoaded, stores]);
-
-  if (!settingsLoaded) return null;
-  return (
-    <CrashGuard>
-      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-      <SheetHost>
-        {diaryFailed ? <ErrorPage kind="diaryError" onRetry={diary.open} /> : <Navigation />}
-      </SheetHost>
-      <Toasts />
-    </CrashGuard>
-  );
-}
-
-/** The root component. Its services are made once, however often Android recreates the view. */
+/** The root component. It starts the camera first, and only then loads the rest of the app. */
 export function createApp(device: Device) {
   void preventAutoHideAsync();
-  const services = createServices(device);
-  void services.diary.open();
+  const viewfinder = createViewfinder(device.camera.permission);
+  void viewfinder.checkPermission({ mayPrompt: true });
+
+  // Once, however often Android recreates the view.
+  const services = once(() => createServices(device, viewfinder));
+  const Screens = () => <Shell services={services()} />;
 
   return function App() {
     return (
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <ServicesProvider services={services}>
-          <ThemeProvider>
-            <AccountPromptProvider>
-              <Screens />
-            </AccountPromptProvider>
-          </ThemeProvider>
-        </ServicesProvider>
-      </SafeAreaProvider>
+      <CameraLayer camera={device.camera} viewfinder={viewfinder}>
+        <Screens />
+      </CameraLayer>
     );
   };
 }

@@ -49,10 +49,11 @@ export function Navigation() {
   const { colors, scheme } = useTheme();
   const root = useNavigationContainerRef<Routes>();
   const [screen, setScreen] = useState<string | undefined>('Capture');
+  // Each screen but the camera's brings its own background.
   const theme = {
     ...DefaultTheme,
     dark: scheme === 'dark',
-    colors: { ...DefaultTheme.colors, background: colors.page },
+    colors: { ...DefaultTheme.colors, background: colors.clear },
   };
 
   useEffect(

@@ -1,11 +1,6 @@
 import { wallClock, type Moment } from '@/domain/local-time';
+import { once } from '@/domain/once';
 import type { Language } from '@/domain/settings';
-
-// A formatter is slow to make, so each is made once, and only if it is used.
-function once<T>(make: () => T): () => T {
-  let made: T | undefined;
-  return () => (made ??= make());
-}
 
 function createFormats(locale: string) {
   // Wall-clock dates carry their local time in their UTC fields.

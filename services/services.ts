@@ -14,8 +14,9 @@ import { createReadCache } from './read-cache';
 import { createShutter } from './shutter';
 import { createTranslator } from './translator';
 import { tryAgainLater } from './try-again-later';
+import type { Viewfinder } from './viewfinder';
 
-export function createServices(device: Device) {
+export function createServices(device: Device, viewfinder: Viewfinder) {
   const core = createCore(device);
   const { i18n, language } = createTranslator(core);
   const readCache = createReadCache(core.stores.events);
@@ -35,6 +36,7 @@ export function createServices(device: Device) {
     try {
       await core.open();
     } catch {
+      viewfinder.want(false);
       return diary.setState('failed');
     }
     diary.setState('open');
@@ -42,6 +44,7 @@ export function createServices(device: Device) {
     void startNamingPlaces(core, api, language);
     await device.maps.tileCache.prune();
   });
+  void open();
 
   return {
     ...core,
@@ -53,6 +56,7 @@ export function createServices(device: Device) {
     readCache,
     shutter: createShutter(core, tagger),
     tagger,
+    viewfinder,
   };
 }
 

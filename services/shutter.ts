@@ -7,7 +7,6 @@ import type { MealEntry } from '@/domain/meal';
 
 import type { Core } from './core';
 import type { LocationTagger } from './location-tagger';
-import { tryAgainLater } from './try-again-later';
 
 const SENSOR_TIMEOUT_MS = 10_000;
 
@@ -35,7 +34,10 @@ export function createShutter(
 
     const entry = await darkroom
       .keepOriginal(uri, (photo) => stores.meals.add({ photo, moment, place: 'here' }))
-      .finally(() => files.discard(uri).catch(tryAgainLater));
+      .catch(async (error) => {
+        await files.discard(uri);
+        throw error;
+      });
     if (!entry) return { outcome: 'limit' };
     void tagger.tag(entry);
     return { outcome: 'saved', entry };

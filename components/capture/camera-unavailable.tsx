@@ -4,22 +4,17 @@ import { Button } from '@/components/ui/button';
 import { MessagePage } from '@/components/ui/message';
 import { useAction } from '@/components/ui/use-action';
 import { useServices } from '@/context/services-context';
+import type { CameraFault } from '@/services/viewfinder';
 
+import type { CameraScreenProps } from './camera-controls';
 import { ImportProgress } from './import-progress';
-import type { LibraryImport } from './use-library-import';
 
-export type CameraTrouble = 'denied' | 'failed' | 'unanswered';
+type Props = CameraScreenProps & { trouble: CameraFault | 'denied' };
 
-type Props = {
-  trouble: CameraTrouble;
-  library: LibraryImport;
-  onRetry(): void;
-  onOpenDiary(): void;
-};
-
-export function CameraUnavailable({ trouble, library, onRetry, onOpenDiary }: Props) {
+export function CameraUnavailable({ trouble, library, onOpenDiary }: Props) {
   const { t } = useTranslation();
-  const settings = useAction(useServices().device.system.openSettings);
+  const { device, viewfinder } = useServices();
+  const settings = useAction(device.system.openSettings);
   return (
     <MessagePage
       icon="camera"
@@ -29,7 +24,7 @@ export function CameraUnavailable({ trouble, library, onRetry, onOpenDiary }: Pr
       {trouble === 'denied' ? (
         <Button label={t('common.openSettings')} onPress={() => settings.run()} />
       ) : (
-        <Button label={t('common.retry')} onPress={onRetry} />
+        <Button label={t('common.retry')} onPress={viewfinder.retry} />
       )}
       <Button
         label={t('capture.addFromLibrary')}

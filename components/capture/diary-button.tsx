@@ -23,7 +23,7 @@ const SETTLE = {
 };
 
 /** The last meal's thumbnail, which each new shot settles into. */
-export function DiaryButton({ onPress }: { onPress(): void }) {
+export function DiaryButton({ showsPhoto, onPress }: { showsPhoto: boolean; onPress(): void }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const latest = useLatestMeal();
@@ -32,7 +32,7 @@ export function DiaryButton({ onPress }: { onPress(): void }) {
   return (
     <Tap aria-label={t('capture.openDiary')} onPress={onPress} style={styles.button}>
       <Icon name="albums" size={24} color="onPhoto" />
-      {latest && (
+      {showsPhoto && latest && (
         <Animated.View key={latest.id} style={[styles.print, justShot && !reducedMotion && SETTLE]}>
           <MealImage photo={latest} size="thumbnail" style={styles.photo} />
         </Animated.View>

@@ -8,7 +8,7 @@ export function Page({ style, ...props }: ViewProps) {
   return <View {...props} style={[useStyles().page, style]} />;
 }
 
-/** Behind the camera and whole photos, in either theme. */
+/** Behind a whole photo, in either theme. */
 export function DarkPage(props: ViewProps) {
   return <View {...props} style={useStyles().darkPage} />;
 }

@@ -10,7 +10,7 @@ const hasWebcam = async () =>
 /** Shows a drawn dish, and the next one after each shot. */
 function DrawnPreview({ ref, magnification, onReady }: PreviewProps) {
   const [dish, setDish] = useState(0);
-  useEffect(onReady, [onReady]);
+  useEffect(onReady);
   useImperativeHandle(ref, () => ({
     async takePhoto() {
       const photo = await photographDish(dish, 1440, 1920);

@@ -16,6 +16,12 @@ async function write(path: string, data: FileSystemWriteChunkType) {
   await stream.close();
 }
 
+// The browser's camera gives a data address, which `fetch` takes far longer to decode.
+const bytesAt = async (uri: string) =>
+  uri.startsWith('data:')
+    ? Uint8Array.fromBase64(uri.slice(uri.indexOf(',') + 1))
+    : (await fetch(uri)).arrayBuffer();
+
 /** Resolves once `files.uri` addresses can be loaded. */
 export async function serveStoredFiles() {
   const { serviceWorker } = navigator;
@@ -28,7 +34,7 @@ export async function serveStoredFiles() {
 export const files: Files = {
   // The query keeps each sample meal's image apart, so that it is decoded as a real one would be.
   uri: (path) => `/stored/${sharedSamplePath(path)}?${nameOf(path)}`,
-  keep: async (uri, path) => write(path, await (await fetch(uri)).arrayBuffer()),
+  keep: async (uri, path) => write(path, await bytesAt(uri)),
   write,
   async read(path) {
     const file = await (await folderOf(path)).getFileHandle(nameOf(sharedSamplePath(path)));
