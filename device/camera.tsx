@@ -25,6 +25,7 @@ export type Camera = { permission: Permission; Preview: ComponentType<PreviewPro
 
 const WARM_UP_TRIES = 60;
 const WARM_UP_PAUSE_MS = 30;
+const WARM_UP_CODES = ['ERR_CAMERA_NOT_READY', 'ERR_CAMERA_OUTPUT_NOT_READY'];
 
 async function takePhoto(view: CameraView | null, triesLeft = WARM_UP_TRIES): Promise<string> {
   try {
@@ -39,7 +40,7 @@ async function takePhoto(view: CameraView | null, triesLeft = WARM_UP_TRIES): Pr
     if (!picture?.uri) throw new Error('The camera wrote no file');
     return picture.uri;
   } catch (error) {
-    const warmingUp = (error as { code?: string }).code === 'ERR_CAMERA_NOT_READY';
+    const warmingUp = WARM_UP_CODES.includes((error as { code: string }).code);
     if (!warmingUp || triesLeft === 0) throw error;
     await new Promise((resolve) => setTimeout(resolve, WARM_UP_PAUSE_MS));
     return takePhoto(view, triesLeft - 1);
@@ -53,10 +54,9 @@ function zoomFor(magnification: number): number {
   return Platform.OS === 'ios' ? Math.log(magnification) / Math.log(120) : magnification / 8;
 }
 
-function flashMode(flash: boolean, facing: PreviewProps['facing']): FlashMode {
-  if (!flash) return 'off';
-  return facing === 'front' ? 'screen' : 'on';
-}
+// One mode for both lenses: CameraX throws if it becomes `screen` while the back one is still
+// bound. On the back, the library turns `screen` into the lamp.
+const FLASH_ON: FlashMode = Platform.OS === 'android' ? 'screen' : 'on';
 
 function Preview({ ref, facing, flash, magnification, onReady, onError }: PreviewProps) {
   const view = useRef<CameraView>(null);
@@ -66,7 +66,7 @@ function Preview({ ref, facing, flash, magnification, onReady, onError }: Previe
       ref={view}
       style={StyleSheet.absoluteFill}
       facing={facing}
-      flash={flashMode(flash, facing)}
+      flash={flash ? FLASH_ON : 'off'}
       zoom={zoomFor(magnification)}
       animateShutter={false}
       responsiveOrientationWhenOrientationLocked

@@ -42,7 +42,10 @@ export const files: Files = {
   list: async (folder) =>
     filesIn(new Directory(Paths.document, folder)).map((file) => `${folder}/${file.name}`),
   remove: async (path) => deleteIfPresent(stored(path)),
-  discard: async (uri) => deleteIfPresent(new File(uri)),
+  async discard(uri) {
+    // An item that the picker couldn't read has no URI, and `File` throws for that.
+    if (uri) deleteIfPresent(new File(uri));
+  },
   async discardOlderThan(epochMs) {
     TEMPORARY_FOLDERS.flatMap((folder) => filesIn(new Directory(Paths.cache, folder)))
       .filter((file) => (file.lastModified ?? epochMs) < epochMs)

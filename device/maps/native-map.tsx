@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import MapView, { Marker, UrlTile, type Region } from 'react-native-maps';
 
@@ -51,6 +51,15 @@ function NativeMarker({ marker: { lat, lng, label, view, onPress } }: { marker: 
   );
 }
 
+/** Keeps the markers that stay in their order, and puts new ones after them. */
+function useArrivalOrder(markers: MapMarker[]): MapMarker[] {
+  const [shown, setShown] = useState<string[]>([]);
+  const byKey = new Map(markers.map((marker) => [marker.key, marker]));
+  const keys = [...new Set([...shown, ...byKey.keys()])].filter((key) => byKey.has(key));
+  if (keys.join() !== shown.join()) setShown(keys);
+  return keys.flatMap((key) => byKey.get(key) ?? []);
+}
+
 export function NativeMap({
   frame,
   tiles,
@@ -61,9 +70,18 @@ export function NativeMap({
 }: MapSurfaceProps) {
   const map = useRef<MapView>(null);
   const [ready, setReady] = useState(false);
+  // On Android a child added anywhere but last overwrites the record of the one in its place, which
+  // then can't be removed. So new markers go last, and a new tile layer remounts them all.
+  const ordered = useArrivalOrder(markers);
+  const layer = `${tiles?.style} ${tiles?.cachedOnly}`;
 
+  const moveTo = useEffectEvent((region: Region) => {
+    map.current?.animateToRegion(region, 300);
+    // iOS reports the end of this move only if MapKit chose to animate it.
+    onSettle?.(viewOf(region));
+  });
   useEffect(() => {
-    if (ready) map.current?.animateToRegion(regionOf(frame), 300);
+    if (ready) moveTo(regionOf(frame));
   }, [ready, frame]);
 
   return (
@@ -79,10 +97,7 @@ export function NativeMap({
       pitchEnabled={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
-      onMapReady={() => {
-        setReady(true);
-        onSettle?.(viewOf(regionOf(frame)));
-      }}
+      onMapReady={() => setReady(true)}
       onRegionChangeComplete={(region) => onSettle?.(viewOf(region))}
       onPress={({ nativeEvent: { action, coordinate } }) => {
         if (action !== 'marker-press')
@@ -92,7 +107,7 @@ export function NativeMap({
       {tiles && (
         <UrlTile
           // Android mishandles a path that changes while mounted, and neither retries a missed tile.
-          key={`${tiles.style} ${tiles.cachedOnly}`}
+          key={layer}
           urlTemplate={tiles.urlTemplate}
           tileSize={512}
           tileCachePath={tileCachePath(tiles.style)}
@@ -101,8 +116,8 @@ export function NativeMap({
           shouldReplaceMapContent
         />
       )}
-      {markers.map((marker) => (
-        <NativeMarker key={marker.key} marker={marker} />
+      {ordered.map((marker) => (
+        <NativeMarker key={`${layer} ${marker.key}`} marker={marker} />
       ))}
     </MapView>
   );
