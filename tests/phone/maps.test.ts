@@ -1,0 +1,166 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import path from 'node:path';
+import { createElement } from 'react';
+import { Linking } from 'react-native';
+
+import { readBuildSettings } from '@/device/build-settings';
+import { createMaps } from '@/device/maps';
+import { WORLD } from '@/domain/bounds';
+import { DAY_MS } from '@/domain/local-time';
+
+import { caches, filesUnder, IOS, phone, writeFile } from './native/phone';
+import { picture } from './native/pictures';
+import {
+  device,
+  launch,
+  nativeViews,
+  openFirstMeal,
+  pass,
+  setOnline,
+  storedMeals,
+  tap,
+} from './phone-app';
+
+const DIRECTIONS = IOS
+  ? 'https://maps.apple.com/?daddr=37.544600,127.055900'
+  : 'geo:37.544600,127.055900?q=37.544600,127.055900';
+
+const maps = () => nativeViews('RNMapsMapView');
+const tileLayer = () => nativeViews(IOS ? 'AIRMapUrlTile' : 'RNMapsUrlTile')[0];
+
+async function finishLoadingMaps() {
+  act(() => maps().forEach((map) => map.props.onMapReady()));
+  await pass(200);
+}
+
+async function openMap() {
+  await tap('Open diary');
+  await tap('Map');
+  fireEvent(screen.getByLabelText('Loading'), 'layout', {
+    nativeEvent: { layout: { width: 390 } },
+  });
+  await pass(100);
+  await finishLoadingMaps();
+}
+
+describe('with a located meal', () => {
+  beforeEach(async () => {
+    await launch();
+    await tap('Take photo');
+    await tap('Turn on');
+    phone.fixes[0].arrive(37.5446, 127.0559);
+    await pass(1000);
+  });
+
+  test('a pin opens its card, and Directions the platform’s maps app', async () => {
+    await openMap();
+    fireEvent.press(screen.getByLabelText('1 meal here'), { stopPropagation() {} });
+    await pass(200);
+    expect(screen.getByTestId('place-row')).toHaveTextContent(/Seongsu-dong/);
+    await tap('Directions');
+    expect(Linking.openURL.mock.calls).toEqual([[DIRECTIONS]]);
+
+    Linking.openURL.mockRejectedValueOnce(new Error('No app takes this link'));
+    await tap('Directions');
+    expect(screen.getByText('No maps app could be opened.')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Mapbox token', { mapboxToken: '' }, 0],
+    ['Google key', { hasGoogleMapsKey: false }, IOS ? 1 : 0],
+  ])('no map that needs a missing %s mounts, and the list works', async (_, lacking, mounted) => {
+    await launch({ maps: createMaps({ ...readBuildSettings(), ...lacking }) });
+    await tap('Open diary');
+    await tap('Map');
+    if (mounted) await tap('Show list');
+    await tap('Directions');
+    expect(Linking.openURL.mock.calls).toEqual([[DIRECTIONS]]);
+    await tap(/Seongsu-dong/);
+    expect(screen.getByLabelText('Place name')).toHaveDisplayValue('Seongsu-dong');
+    expect(maps()).toHaveLength(mounted);
+  });
+
+  test('Mapbox’s tiles replace the base map, in a new layer and folder for each style', async () => {
+    await openMap();
+    expect(maps()[0].props).toMatchObject({
+      mapType: IOS ? 'standard' : 'none',
+      toolbarEnabled: false,
+    });
+    const light = tileLayer();
+    expect(light.props).toMatchObject({
+      urlTemplate:
+        'https://api.mapbox.com/styles/v1/mapbox/streets-v12/tiles/256/{z}/{x}/{y}@2x?access_token=pk.test',
+      tileSize: 512,
+      tileCacheMaxAge: 7 * 24 * 3600,
+      shouldReplaceMapContent: true,
+      offlineMode: false,
+    });
+    expect(light.props.minimumZ).toBeUndefined();
+    expect(path.resolve(light.props.tileCachePath)).toBe(caches('map-tiles', 'mapbox-streets-v12'));
+
+    await tap('Settings');
+    await tap('Dark');
+    await tap('Map');
+    expect(tileLayer().props.tileCachePath).toContain('mapbox-dark-v11');
+    expect(tileLayer() === light).toBe(false);
+  });
+
+  test.each([
+    ['offline', () => setOnline(false)],
+    ['refused by Mapbox', () => (phone.tilesServed = false)],
+  ])('%s, it reads only cached tiles and says so', async (_, cutOff) => {
+    await cutOff();
+    await openMap();
+    expect(tileLayer().props.offlineMode).toBe(true);
+    expect(screen.getByText('Map unavailable offline')).toBeOnTheScreen();
+  });
+
+  test('a pin lands where the map was sent, even if the map reports no move', async () => {
+    await openFirstMeal();
+    await tap('Set location');
+    await finishLoadingMaps();
+    await tap('Use current location');
+    phone.fixes[1].arrive(35.1, 129.04);
+    await pass(100);
+    await tap('Use this spot', { wait: 600 });
+    expect(storedMeals()).toMatchObject([
+      { lat: expect.closeTo(35.1), lng: expect.closeTo(129.04), locationSource: 'manual' },
+    ]);
+  });
+});
+
+test('the map only ever gains children at the end, as Android’s view needs', async () => {
+  const { Surface } = createMaps(readBuildSettings());
+  const mapWith = (keys, cachedOnly) =>
+    createElement(Surface, {
+      frame: WORLD,
+      tiles: { style: 'light', urlTemplate: '', cachedOnly },
+      markers: [...keys].map((key) => ({ key, label: key, lat: 1, lng: 1 })),
+    });
+  const children = () => [tileLayer(), ...nativeViews('RNMapsMarker')];
+  function formerPlaces(next) {
+    const before = children();
+    screen.rerender(next);
+    return children().map((child) => before.indexOf(child));
+  }
+  render(mapWith('abc', true));
+  await finishLoadingMaps();
+  expect(formerPlaces(mapWith('dca', true))).toEqual([0, 1, 3, -1]);
+  expect(formerPlaces(mapWith('dca', false))).toEqual([-1, -1, -1, -1]);
+});
+
+test('a launch prunes tiles past 30 days and error bodies, and clearing takes the rest', async () => {
+  const tile = await picture({ width: 8, height: 8, format: 'png' });
+  const cache = (name, bytes, days) =>
+    writeFile(caches('map-tiles', 'style', '3', name), bytes, Date.now() - days * DAY_MS);
+  cache('6/1', tile, 29);
+  cache('6/2', tile, 31);
+  cache('7/1', '{"message":"Too Many Requests"}', 0);
+  cache('7/2', '', 0);
+  await launch();
+  expect(filesUnder(caches('map-tiles'))).toEqual(['style/3/6/1']);
+
+  await device.maps.tileCache.clear();
+  await device.maps.tileCache.clear();
+  expect(filesUnder(caches())).toEqual([]);
+});
