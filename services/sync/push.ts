@@ -6,6 +6,8 @@ import type { PhotoRef } from '@/stores/photo-store';
 import { hasStatus } from '../api-client';
 import { allFinished, countProgress, PHOTOS_AT_ONCE, type Link, type Progress } from './link';
 
+// Merging an answer takes twice as long as adding a pulled row.
+const EDITS_PER_PUSH = ROWS_PER_STEP / 2;
 // Few enough that meals reach other devices while a long upload goes on.
 const UPLOADS_PER_PUSH = 24;
 // A meal that other devices keep changing waits for the next sync after this many.
@@ -103,7 +105,7 @@ export async function push(link: Link, report: (progress: Progress) => void) {
     }
   }
 
-  await eachPage(outbox.toPush, ROWS_PER_STEP, async (meals) => {
+  await eachPage(outbox.toPush, EDITS_PER_PUSH, async (meals) => {
     await deliver(link, idsOf(meals));
     advance(meals.length);
   });
