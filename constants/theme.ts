@@ -33,6 +33,8 @@ const overPhotos = {
   scrim: 'rgba(0, 0, 0, 0.55)',
   shade: 'rgba(0, 0, 0, 0.35)',
   clear: 'rgba(0, 0, 0, 0)',
+  /** For text, where Android reads `clear` as no colour and draws black. */
+  unseen: 'rgba(255, 255, 255, 0)',
   toast: '#1F1E1C',
   onPhoto: '#FFFFFF',
   onToastMuted: '#C4C0B8',

@@ -10,6 +10,8 @@ export type SignInBrowser = {
 };
 
 const LATE_LINK_MS = 1500;
+// Or iOS never returns to an https address. It changes nothing for the app's own scheme.
+const PROMPT_OPTIONS = { preferUniversalLinks: true };
 
 export function createSignInBrowser(redirectUri: string): SignInBrowser {
   async function prompt(request: AuthRequest, startUrl: string): Promise<AuthSessionResult> {
@@ -19,7 +21,7 @@ export function createSignInBrowser(redirectUri: string): SignInBrowser {
       if (url.startsWith(redirectUri)) onLink(url);
     });
     try {
-      const result = await request.promptAsync({ authorizationEndpoint: startUrl });
+      const result = await request.promptAsync({ authorizationEndpoint: startUrl }, PROMPT_OPTIONS);
       if (Platform.OS !== 'android' || result.type !== 'dismiss') return result;
       // Android says `dismiss` once the app is back in front, which can be before the link comes.
       const url = await pTimeout(link, { milliseconds: LATE_LINK_MS, message: false });

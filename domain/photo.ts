@@ -45,6 +45,9 @@ export const thumbnailSize = (photo: Size) =>
 export const isTooLarge = ({ width, height, bytes }: Size & { bytes: number }) =>
   bytes > MAX_SOURCE_MEGABYTES * 1e6 || width * height > MAX_SOURCE_MEGAPIXELS * 1e6;
 
+/** Too large for a phone to decode whole. */
+export const isHuge = ({ width, height }: Size) => width * height > 30e6;
+
 /** A full disk can cut a JPEG short behind a call that succeeded. */
 export const isWholeJpeg = (bytes: Uint8Array) =>
   bytes[0] === 0xff &&

@@ -69,6 +69,9 @@ export const pullReplySchema = z.object({
 });
 export type PullReply = z.infer<typeof pullReplySchema>;
 
+/** The same, leaving its changes to be checked a few at a time. */
+export const uncheckedPageSchema = z.extend(pullReplySchema, { changes: z.array(z.unknown()) });
+
 /** `POST /photos`, whose body is the JPEG itself. */
 export const photoReplySchema = z.object({ key: photoKeySchema });
 

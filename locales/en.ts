@@ -83,8 +83,7 @@ export const en = {
   },
   import: {
     progress: 'Adding {{current}} of {{total}}',
-    photos_one: '{{count}} photo',
-    photos_other: '{{count}} photos',
+    photos: '{{total}} photos',
     partly: '{{saved}} of {{total}} photos saved.',
     unreadable_one:
       '{{count}} photo couldn’t be read. It may be damaged or in an unsupported format.',
@@ -160,7 +159,6 @@ export const en = {
     body: 'This meal was edited on two devices, and the later edit was kept. The other one had:',
     restore: 'Restore',
     dismiss: 'Dismiss',
-    photo: 'A different photo',
     pin: 'A different location',
     none: 'none',
     yes: 'yes',

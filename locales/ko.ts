@@ -85,7 +85,7 @@ export const ko: Translation = {
   },
   import: {
     progress: '{{total}}장 중 {{current}}장째 추가 중',
-    ...counted('photos', '사진 {{count}}장'),
+    photos: '사진 {{total}}장',
     partly: '{{total}}장 중 {{saved}}장을 저장했어요.',
     ...counted(
       'unreadable',
@@ -158,7 +158,6 @@ export const ko: Translation = {
     body: '두 기기에서 이 기록을 고쳐서, 나중에 고친 내용을 남겼어요. 다른 쪽 내용은 이랬어요.',
     restore: '되살리기',
     dismiss: '무시하기',
-    photo: '다른 사진',
     pin: '다른 위치',
     none: '없음',
     yes: '예',

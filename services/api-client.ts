@@ -1,8 +1,9 @@
 import axios, { type AxiosInstance, type AxiosRequestConfig } from 'axios';
-import * as z from 'zod/mini';
+import type * as z from 'zod/mini';
 
 import type { Provider } from '@/domain/account';
 import type { Coordinates } from '@/domain/meal';
+import { once } from '@/domain/once';
 import type { Language } from '@/domain/settings';
 import { inBatches } from '@/domain/sync-batches';
 import {
@@ -11,13 +12,12 @@ import {
   pullReplySchema,
   pushReplySchema,
   signInReplySchema,
+  uncheckedPageSchema,
   type PushRequest,
   type SignInRequest,
 } from '@/domain/wire';
 
 const TIMEOUT_MS = 15_000;
-
-const uncheckedPageSchema = z.extend(pullReplySchema, { changes: z.array(z.unknown()) });
 
 /** A request that failed. Unlike axios's own error, it holds neither the token nor the body. */
 export class ApiError extends Error {
@@ -46,7 +46,7 @@ type Caller = {
   giveWay?: () => Promise<void>;
 };
 
-function createRequests(http: AxiosInstance, { token, signal, giveWay }: Caller) {
+function createRequests(http: () => AxiosInstance, { token, signal, giveWay }: Caller) {
   async function send<Body>(config: AxiosRequestConfig): Promise<Body> {
     await giveWay?.();
     const request = new AbortController();
@@ -56,7 +56,7 @@ function createRequests(http: AxiosInstance, { token, signal, giveWay }: Caller)
     signal?.addEventListener('abort', abort);
     try {
       const headers = { ...config.headers, ...(token && { Authorization: `Bearer ${token}` }) };
-      return (await http.request<Body>({ ...config, headers, signal: request.signal })).data;
+      return (await http().request<Body>({ ...config, headers, signal: request.signal })).data;
     } catch (error) {
       const reply = axios.isAxiosError(error) ? error.response : undefined;
       const refusal = reply && reply.status >= 300 ? reply.status : null;
@@ -76,7 +76,7 @@ function createRequests(http: AxiosInstance, { token, signal, giveWay }: Caller)
   return { send, ask };
 }
 
-function createSessionApi(http: AxiosInstance, caller: Caller) {
+function createSessionApi(http: () => AxiosInstance, caller: Caller) {
   const { send, ask } = createRequests(http, caller);
   return {
     /** Each batch is checked only when it is read, so that a page is never one long stretch. */
@@ -111,11 +111,11 @@ function createSessionApi(http: AxiosInstance, caller: Caller) {
 }
 
 export function createApi(apiUrl: string) {
-  const http = axios.create({ baseURL: apiUrl });
+  const http = once(() => axios.create({ baseURL: apiUrl }));
   const { ask } = createRequests(http, {});
 
   return {
-    signInUrl: (provider: Provider) => http.getUri({ url: `/auth/${provider}/start` }),
+    signInUrl: (provider: Provider) => http().getUri({ url: `/auth/${provider}/start` }),
 
     signIn: (provider: Provider, data: SignInRequest) =>
       ask(signInReplySchema, { method: 'post', url: `/auth/${provider}`, data }),

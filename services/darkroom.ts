@@ -1,8 +1,9 @@
 import { Mutex } from 'async-mutex';
 
 import type { Device } from '@/device/device';
+import type { PickedPhoto } from '@/device/photo-picker';
 import type { MealEntry, MealPhoto } from '@/domain/meal';
-import { mealPhoto, ORIGINALS_FOLDER, photoPaths } from '@/domain/photo';
+import { isHuge, mealPhoto, ORIGINALS_FOLDER, photoPaths } from '@/domain/photo';
 import type { PhotoRef, PhotoStore } from '@/stores/photo-store';
 
 import { createPhotoPrinter } from './photo-printer';
@@ -89,12 +90,12 @@ export function createDarkroom(
     },
 
     /** The picker's path: the file may be anything, so it is finished before a meal uses it. */
-    develop(sourceUri: string, claim: Claim) {
+    develop(picked: PickedPhoto, claim: Claim) {
       const photo = mealPhoto(newId(), 'ready');
       return orSweep(
         turn.runExclusive(async () => {
           await photos.markLoose(photo.photoId);
-          await printer.fromSource(photo.photoId, sourceUri);
+          await printer.fromSource(photo.photoId, picked.uri, { huge: isHuge(picked) });
           return claim(photo);
         }),
       );

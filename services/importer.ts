@@ -27,7 +27,7 @@ export function createImporter({ device, stores, darkroom, presence, rightOfWay 
     if (isTooLarge(picked)) return 'tooLarge';
     await rightOfWay.giveWay();
     return darkroom
-      .develop(picked.uri, claim)
+      .develop(picked, claim)
       .catch((error) => (error instanceof UnreadablePhotoError ? 'unreadable' : 'failed'));
   }
 

@@ -28,21 +28,22 @@ export function createPhotoPrinter({ files, images }: Pick<Device, 'files' | 'im
     await verify(path);
   }
 
-  async function decode(uri: string, work: (image: OpenImage) => Promise<void>) {
+  async function decode(uri: string, huge: boolean, work: (image: OpenImage) => Promise<void>) {
     let decoded = false;
+    function onDecoded(image: OpenImage) {
+      decoded = true;
+      return work(image);
+    }
     try {
-      await images.edit(uri, (image) => {
-        decoded = true;
-        return work(image);
-      });
+      await images.edit(uri, onDecoded, { huge });
     } catch (cause) {
       throw decoded ? cause : new UnreadablePhotoError('The photo is unreadable', { cause });
     }
   }
 
   return {
-    fromSource: (photoId: string, sourceUri: string) =>
-      decode(sourceUri, async (image) => {
+    fromSource: (photoId: string, sourceUri: string, { huge = false } = {}) =>
+      decode(sourceUri, huge, async (image) => {
         const paths = photoPaths(photoId);
         const size = photoSize(image.size);
         await print(image, size, paths.photo);
@@ -55,7 +56,7 @@ export function createPhotoPrinter({ files, images }: Pick<Device, 'files' | 'im
       await files.write(paths.photo, jpeg);
       const written = await files.read(paths.photo);
       if (written.length !== jpeg.length) throw new Error(`${paths.photo} was cut short`);
-      await decode(files.uri(paths.photo), (image) =>
+      await decode(files.uri(paths.photo), false, (image) =>
         print(image, thumbnailSize(image.size), paths.thumbnail),
       );
     },

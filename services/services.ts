@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { Device } from '@/device/device';
+import { momentIn } from '@/domain/local-time';
 
 import { createAccountServices } from './account';
 import { createApi } from './api-client';
@@ -13,7 +14,6 @@ import { startNamingPlaces } from './place-names';
 import { createReadCache } from './read-cache';
 import { createShutter } from './shutter';
 import { createTranslator } from './translator';
-import { tryAgainLater } from './try-again-later';
 import type { Viewfinder } from './viewfinder';
 
 export function createServices(device: Device, viewfinder: Viewfinder) {
@@ -27,7 +27,7 @@ export function createServices(device: Device, viewfinder: Viewfinder) {
 
   accountServices.account.onErased(() => {
     readCache.removeQueries({ type: 'inactive' });
-    device.maps.tileCache.clear().catch(tryAgainLater);
+    return device.maps.tileCache.clear();
   });
 
   /** Opens the diary, and only then starts the work that goes on behind the screens. */
@@ -35,12 +35,14 @@ export function createServices(device: Device, viewfinder: Viewfinder) {
     if (diary.getState() === 'open') return;
     try {
       await core.open();
+      await startAccount();
     } catch {
       viewfinder.want(false);
       return diary.setState('failed');
     }
     diary.setState('open');
-    void startAccount();
+    // The first look at a time zone is slow, and should not fall on the first shot.
+    momentIn(device.clock.timeZone(), device.clock.now());
     void startNamingPlaces(core, api, language);
     await device.maps.tileCache.prune();
   });

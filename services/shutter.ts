@@ -5,6 +5,7 @@ import type { Sensor } from '@/device/camera';
 import { momentIn } from '@/domain/local-time';
 import type { MealEntry } from '@/domain/meal';
 
+import { createChore } from './chore';
 import type { Core } from './core';
 import type { LocationTagger } from './location-tagger';
 
@@ -22,9 +23,17 @@ export function createShutter(
   /** While a shot is under way, the places that were left before it. */
   let placesBefore: Promise<number> | null = null;
 
+  // Only a diary that seems full makes the sensor wait for a count. The insert has the last word.
+  let seemsFull = false;
+  const recount = createChore(async () => {
+    seemsFull = (await stores.meals.placesLeft()) <= 0;
+  });
+  stores.events.on('changed', recount);
+  void recount();
+
   async function save(sensor: Sensor, places: Promise<number>): Promise<ShotResult> {
     const tappedAt = clock.now();
-    if ((await places) <= 0) return { outcome: 'limit' };
+    if (seemsFull && (await places) <= 0) return { outcome: 'limit' };
 
     const exposure = sensor.takePhoto();
     haptics.shutter();
@@ -49,10 +58,10 @@ export function createShutter(
     /** `saved` means that the photo and its row are both in durable storage. Never rejects. */
     async press(sensor: Sensor): Promise<ShotResult> {
       if (placesBefore) {
-        const takingLastPlace = (await placesBefore.catch(() => Infinity)) <= 1;
+        const takingLastPlace = (await placesBefore) <= 1;
         return { outcome: takingLastPlace ? 'limit' : 'busy' };
       }
-      placesBefore = stores.meals.placesLeft();
+      placesBefore = stores.meals.placesLeft().catch(() => Infinity);
       state.setState({ busy: true });
       const shot = save(sensor, placesBefore).catch((error): ShotResult => ({
         outcome: error instanceof TimeoutError ? 'unanswered' : 'failed',

@@ -24,12 +24,17 @@ export type CameraScreenProps = { library: LibraryImport; onOpenDiary(): void };
 
 export function CameraControls({ library, onOpenDiary }: CameraScreenProps) {
   const { t } = useTranslation();
-  const { stores, viewfinder } = useServices();
+  const { shutter, stores, viewfinder } = useServices();
   const { live, warm, magnification } = useStore(viewfinder.state);
   const insets = useSafeAreaInsets();
   const flash = useSetting('flash');
   const remember = useAction(stores.settings.update);
   const shoot = useShot();
+
+  function switchCamera() {
+    // Android would drop the shot that is under way.
+    if (!shutter.state.getState().busy) viewfinder.switchCamera();
+  }
 
   return (
     <Fill>
@@ -48,7 +53,7 @@ export function CameraControls({ library, onOpenDiary }: CameraScreenProps) {
           label={t('capture.switchCamera')}
           icon="camera-reverse"
           fill="scrim"
-          onPress={viewfinder.switchCamera}
+          onPress={switchCamera}
         />
       </TopCorners>
       <View style={[styles.foot, { bottom: insets.bottom + 20 }]}>

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,14 +7,15 @@ import { useAccountPrompt } from '@/context/account-prompt-context';
 import { useServices } from '@/context/services-context';
 import type { ImportReport } from '@/services/importer';
 
-import { showRefusals, showSaved } from './save-toasts';
+import { showRefusals } from './show-refusals';
+import { useSavedToast } from './use-saved-toast';
 
 /** Adds photos from the library, and tells the user what became of each. */
 export function useLibraryImport() {
   const { t } = useTranslation();
   const { importer } = useServices();
   const { show } = useAccountPrompt();
-  const navigation = useNavigation();
+  const showSaved = useSavedToast();
 
   const { run, busy } = useAction(async (importing: Promise<ImportReport>) => {
     const report = await importing;
@@ -25,12 +25,7 @@ export function useLibraryImport() {
       show({ kind: 'limit', imported: saved.length > 0 ? imported : undefined });
     }
     if (refused.length > 0) showRefusals(t, report);
-    else if (saved.length > 1) {
-      showToast('success', t('capture.saved'), {
-        detail: t('import.photos', { count: saved.length }),
-        open: () => navigation.navigate('Tabs', { screen: 'Timeline' }, { pop: true }),
-      });
-    } else if (saved[0]) showSaved(t, saved[0], (id) => navigation.navigate('Entry', { id }));
+    else showSaved(saved);
   }, t('capture.saveFailed'));
 
   useEffect(() => run(importer.resumeInterrupted()), [importer, run]);

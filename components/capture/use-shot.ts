@@ -1,18 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/components/ui/toasts';
 import { useAccountPrompt } from '@/context/account-prompt-context';
 import { useServices } from '@/context/services-context';
 
-import { showSaved } from './save-toasts';
+import { useSavedToast } from './use-saved-toast';
 
 /** Presses the shutter, and tells the user how it went. */
 export function useShot() {
   const { t } = useTranslation();
   const { device, shutter, viewfinder } = useServices();
   const { show } = useAccountPrompt();
-  const navigation = useNavigation();
+  const showSaved = useSavedToast();
 
   return async function shoot() {
     const { sensor } = viewfinder.state.getState();
@@ -20,7 +19,7 @@ export function useShot() {
     const shot = await shutter.press(sensor);
     switch (shot.outcome) {
       case 'saved':
-        return showSaved(t, shot.entry, (id) => navigation.navigate('Entry', { id }));
+        return showSaved([shot.entry]);
       case 'limit':
         return show({ kind: 'limit' });
       case 'unanswered':

@@ -32,7 +32,6 @@ export function ConflictBanner({ entry }: { entry: MealEntry }) {
       rating: `${t('entry.rating')}: ${other.rating ?? t('conflict.none')}`,
       wouldEatAgain: `${t('meal.wouldEatAgain')}: ${t(other.wouldEatAgain ? 'conflict.yes' : 'conflict.no')}`,
       lat: t('conflict.pin'),
-      photo: t('conflict.photo'),
     };
     return descriptions[field] ? [descriptions[field]] : [];
   }

@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showRefusals } from '@/components/capture/save-toasts';
+import { showRefusals } from '@/components/capture/show-refusals';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { Row } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
@@ -12,7 +12,7 @@ import { showToast } from '@/components/ui/toasts';
 import { useAction } from '@/components/ui/use-action';
 import { useServices } from '@/context/services-context';
 
-export function EntryActions({ id }: { id: string }) {
+export function EntryActions({ id, fill }: { id: string; fill: 'scrim' | 'surface' }) {
   const { t } = useTranslation();
   const { device, importer, stores } = useServices();
   const navigation = useNavigation();
@@ -36,14 +36,14 @@ export function EntryActions({ id }: { id: string }) {
       <RoundButton
         label={t('entry.replacePhoto')}
         icon="image-outline"
-        fill="scrim"
+        fill={fill}
         disabled={replace.busy}
         onPress={() => setAsking('replace')}
       />
       <RoundButton
         label={t('entry.delete')}
         icon="trash-outline"
-        fill="scrim"
+        fill={fill}
         onPress={() => setAsking('delete')}
       />
       {asking === 'replace' && (

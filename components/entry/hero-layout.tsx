@@ -26,6 +26,7 @@ export function HeroLayout({ entry, children }: { entry: MealEntry; children: Re
   const insets = useSafeAreaInsets();
   const photoEndsAt = HERO_HEIGHT - RADIUS.panel - useTopClearance();
   const [pastPhoto, setPastPhoto] = useState(false);
+  const fill = pastPhoto ? 'surface' : 'scrim';
   const { id } = entry;
 
   useEffect(() => sync.prioritise([id]), [sync, id]);
@@ -38,8 +39,8 @@ export function HeroLayout({ entry, children }: { entry: MealEntry; children: Re
       style={styles.page}
     >
       <TopCorners solid={pastPhoto}>
-        <BackButton fill="scrim" />
-        <EntryActions id={id} />
+        <BackButton fill={fill} />
+        <EntryActions id={id} fill={fill} />
       </TopCorners>
       <ScrollView
         automaticallyAdjustKeyboardInsets

@@ -13,20 +13,20 @@ import { FieldError } from './field-error';
 
 const UNSET = '–';
 
-function NutrientTile({ form, name }: { form: EntryForm; name: Nutrient }) {
+function NutrientTile({ form, name, wide }: { form: EntryForm; name: Nutrient; wide: boolean }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const input = useTypedField(form, name);
   const { unit, whole } = NUTRIENTS[name];
   const variant = name === 'calories' ? 'title' : 'section';
   return (
-    <Fill>
+    <Fill style={wide && styles.wide}>
       <Text aria-hidden variant="caption" color="muted" style={styles.label}>
         {t(`nutrient.${name}`)}
       </Text>
       <View style={styles.value}>
         {/* An unseen copy of the number puts the unit right after it. */}
-        <Text aria-hidden variant={variant} color="clear" numberOfLines={1} ellipsizeMode="clip">
+        <Text aria-hidden variant={variant} color="unseen" numberOfLines={1} ellipsizeMode="clip">
           {input.value || UNSET}
           <Text variant="caption" color="muted">{` ${unit}`}</Text>
         </Text>
@@ -39,6 +39,7 @@ function NutrientTile({ form, name }: { form: EntryForm; name: Nutrient }) {
           placeholder={UNSET}
           inputMode={whole ? 'numeric' : 'decimal'}
           enterKeyHint="done"
+          inputAccessoryViewButtonLabel={t('common.done')}
           style={StyleSheet.absoluteFill}
         />
       </View>
@@ -50,8 +51,8 @@ function TileRow({ form, names }: { form: EntryForm; names: Nutrient[] }) {
   return (
     <View>
       <Row>
-        {names.map((name) => (
-          <NutrientTile key={name} form={form} name={name} />
+        {names.map((name, column) => (
+          <NutrientTile key={name} form={form} name={name} wide={column === 2} />
         ))}
       </Row>
       {names.map((name) => (
@@ -76,6 +77,8 @@ export function NutritionCard({ form }: { form: EntryForm }) {
 const useStyles = themedStyles((colors) => ({
   card: { gap: 4, paddingBottom: 8 },
   rule: { height: 1, marginBottom: 6, backgroundColor: colors.well },
+  // The last column holds sodium, the longest number.
+  wide: { flex: 1.5 },
   label: { marginBottom: -6 },
   value: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
 }));

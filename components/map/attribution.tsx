@@ -33,7 +33,7 @@ export function Attribution() {
         <Text variant="tab">mapbox</Text>
       </View>
       {links.map(([label, url]) => (
-        <Tap key={url} role="link" hitSlop={{ top: 14, bottom: 14 }} onPress={() => open.run(url)}>
+        <Tap key={url} role="link" style={styles.link} onPress={() => open.run(url)}>
           <Text variant="tab" color="muted">
             {label}
           </Text>
@@ -44,7 +44,8 @@ export function Attribution() {
 }
 
 const useStyles = themedStyles((colors) => ({
-  strip: { rowGap: 0, paddingHorizontal: 8, paddingVertical: 3, backgroundColor: colors.glass },
+  strip: { rowGap: 0, paddingHorizontal: 8, backgroundColor: colors.glass },
   logo: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+  link: { minHeight: 24, justifyContent: 'center' },
   mark: { width: 16, height: 16 },
 }));

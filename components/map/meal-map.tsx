@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { ErrorPage } from '@/components/ui/error-page';
 import { Fill } from '@/components/ui/layout';
 import { Loading } from '@/components/ui/spinner';
+import { useTabBarClearance } from '@/components/ui/tab-bar';
 import { RADIUS } from '@/constants/theme';
 import type { Bounds } from '@/domain/bounds';
 import type { MealFilter } from '@/domain/meal-query';
@@ -17,6 +18,7 @@ import { SpotMeals } from './spot-meals';
 
 function PinnedMap({ filter, pins, width }: { filter: MealFilter; pins: Pins; width: number }) {
   const { t } = useTranslation();
+  const marginBottom = useTabBarClearance();
   const [view, setView] = useState<Bounds | null>(null);
   const [spot, setSpot] = useState<{ key: string; bounds: Bounds } | null>(null);
   // A tap on a cluster overrides the fitted frame, until the pins need another.
@@ -42,7 +44,8 @@ function PinnedMap({ filter, pins, width }: { filter: MealFilter; pins: Pins; wi
       markers={markers}
       onSettle={({ bounds }) => setView(bounds)}
       onPress={() => setSpot(null)}
-      style={styles.map}
+      // Clear of the tab bar, which would cover the map's own logo and legal link.
+      style={[styles.map, { marginBottom }]}
     >
       {spot && (
         <SpotMeals
@@ -76,5 +79,5 @@ export function MealMap({ filter, renderEmpty }: Props) {
 }
 
 const styles = StyleSheet.create({
-  map: { marginTop: 4, borderTopLeftRadius: RADIUS.panel, borderTopRightRadius: RADIUS.panel },
+  map: { marginTop: 4, borderRadius: RADIUS.panel },
 });

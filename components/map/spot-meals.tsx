@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { MealList } from '@/components/timeline/meal-list';
 import { Fill, Row } from '@/components/ui/layout';
 import { RoundButton } from '@/components/ui/round-button';
-import { useTabBarClearance } from '@/components/ui/tab-bar';
 import { Text } from '@/components/ui/text';
 import { FLOATING_SHADOW, GUTTER, RADIUS } from '@/constants/theme';
 import { themedStyles } from '@/context/theme-context';
@@ -21,13 +20,12 @@ export function SpotMeals({ filter, onClose }: { filter: MealFilter; onClose(): 
   const styles = useStyles();
   const navigation = useNavigation();
   const today = useToday();
-  const clearance = useTabBarClearance();
   const [first, second] = useMealPages(filter, 'newest').data?.pages[0]?.entries ?? [];
 
   if (!first) return null;
   if (!second) {
     return (
-      <View style={[styles.foot, { bottom: clearance - 10 }]}>
+      <View style={styles.foot}>
         <PlaceRow
           dated
           entry={first}
@@ -52,7 +50,7 @@ export function SpotMeals({ filter, onClose }: { filter: MealFilter; onClose(): 
         filter={filter}
         sort="newest"
         RowView={PlaceRow}
-        bottomClearance={clearance}
+        bottomClearance={0}
         renderEmpty={() => null}
       />
     </View>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
+import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { RADIUS } from '@/constants/theme';
 import { themedStyles } from '@/context/theme-context';
@@ -21,28 +22,30 @@ export function MealBadges({
           {t(`mealType.${mealType}`)}
         </Text>
       </View>
-      {rating !== null && (
-        <View role="img" aria-label={t('meal.stars', { count: rating })} style={styles.stars}>
-          {RATINGS.map((star) => (
-            <Icon
-              key={star}
-              name={star <= rating ? 'star' : 'star-outline'}
-              size={14}
-              color={star <= rating ? 'star' : 'muted'}
-            />
-          ))}
-        </View>
-      )}
-      {wouldEatAgain && (
-        <View role="img" aria-label={t('meal.wouldEatAgain')}>
-          <Icon name="repeat" size={18} color="coral" />
-        </View>
-      )}
-      {syncState === 'conflict' && (
-        <View role="img" aria-label={t('conflict.badge')}>
-          <Icon name="git-compare-outline" size={16} color="coral" />
-        </View>
-      )}
+      <Row>
+        {rating !== null && (
+          <View role="img" aria-label={t('meal.stars', { count: rating })} style={styles.stars}>
+            {RATINGS.map((star) => (
+              <Icon
+                key={star}
+                name={star <= rating ? 'star' : 'star-outline'}
+                size={14}
+                color={star <= rating ? 'star' : 'muted'}
+              />
+            ))}
+          </View>
+        )}
+        {wouldEatAgain && (
+          <View role="img" aria-label={t('meal.wouldEatAgain')}>
+            <Icon name="repeat" size={18} color="coral" />
+          </View>
+        )}
+        {syncState === 'conflict' && (
+          <View role="img" aria-label={t('conflict.badge')}>
+            <Icon name="git-compare-outline" size={16} color="coral" />
+          </View>
+        )}
+      </Row>
     </View>
   );
 }

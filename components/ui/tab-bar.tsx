@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { BlurView } from 'expo-blur';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -22,6 +22,9 @@ const TABS = [
   { name: 'GoTo', icon: 'repeat' },
   { name: 'Settings', icon: 'settings' },
 ] as const;
+
+// VoiceOver has no trait for a tab, and would not say that it can be pressed.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const useBottomMargin = () => Math.max(useSafeAreaInsets().bottom, GUTTER);
 
@@ -67,7 +70,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
             return (
               <Tap
                 key={name}
-                role="tab"
+                role={TAB_ROLE}
                 aria-selected={selected}
                 aria-label={t(`tabs.${name}`)}
                 onPress={() => open(name)}

@@ -16,6 +16,7 @@ export function TextField({ label, variant, color, strong, style, ...props }: Te
       aria-label={label}
       keyboardAppearance={scheme}
       placeholderTextColor={colors.muted}
+      lineBreakStrategyIOS="hangul-word"
       cursorColor={colors.coral}
       {...props}
       // On iOS a line height pushes a single line off centre.

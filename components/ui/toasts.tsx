@@ -17,6 +17,8 @@ export function showToast(type: 'success' | 'error', text: string, extras: Extra
   AccessibilityInfo.announceForAccessibility([text, extras.detail].join(' '));
 }
 
+export const hideToast = () => Toast.hide();
+
 function Pill({
   type,
   text1,
@@ -43,6 +45,8 @@ function Pill({
   if (!open) return <View style={styles.pill}>{content}</View>;
   return (
     <Tap
+      // Or the toast's own swipe takes a tap that moves at all.
+      cancelable={false}
       style={styles.pill}
       onPress={() => {
         hide();

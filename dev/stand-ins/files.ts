@@ -2,9 +2,13 @@ import type { Files } from '@/device/files';
 
 import { sharedSamplePath } from '../sample/sample-photos';
 
-async function folderOf(path: string) {
-  const root = await navigator.storage.getDirectory();
-  return root.getDirectoryHandle(path.replace(/\/.*/, ''), { create: true });
+const folders: Record<string, Promise<FileSystemDirectoryHandle>> = {};
+
+function folderOf(path: string) {
+  const name = path.replace(/\/.*/, '');
+  return (folders[name] ??= navigator.storage
+    .getDirectory()
+    .then((root) => root.getDirectoryHandle(name, { create: true })));
 }
 
 const nameOf = (path: string) => path.replace(/.*\//, '');

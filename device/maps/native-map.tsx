@@ -51,15 +51,6 @@ function NativeMarker({ marker: { lat, lng, label, view, onPress } }: { marker: 
   );
 }
 
-/** Keeps the markers that stay in their order, and puts new ones after them. */
-function useArrivalOrder(markers: MapMarker[]): MapMarker[] {
-  const [shown, setShown] = useState<string[]>([]);
-  const byKey = new Map(markers.map((marker) => [marker.key, marker]));
-  const keys = [...new Set([...shown, ...byKey.keys()])].filter((key) => byKey.has(key));
-  if (keys.join() !== shown.join()) setShown(keys);
-  return keys.flatMap((key) => byKey.get(key) ?? []);
-}
-
 export function NativeMap({
   frame,
   tiles,
@@ -70,10 +61,6 @@ export function NativeMap({
 }: MapSurfaceProps) {
   const map = useRef<MapView>(null);
   const [ready, setReady] = useState(false);
-  // On Android a child added anywhere but last overwrites the record of the one in its place, which
-  // then can't be removed. So new markers go last, and a new tile layer remounts them all.
-  const ordered = useArrivalOrder(markers);
-  const layer = `${tiles?.style} ${tiles?.cachedOnly}`;
 
   const moveTo = useEffectEvent((region: Region) => {
     map.current?.animateToRegion(region, 300);
@@ -107,7 +94,7 @@ export function NativeMap({
       {tiles && (
         <UrlTile
           // Android mishandles a path that changes while mounted, and neither retries a missed tile.
-          key={layer}
+          key={`${tiles.style} ${tiles.cachedOnly}`}
           urlTemplate={tiles.urlTemplate}
           tileSize={512}
           tileCachePath={tileCachePath(tiles.style)}
@@ -116,8 +103,8 @@ export function NativeMap({
           shouldReplaceMapContent
         />
       )}
-      {ordered.map((marker) => (
-        <NativeMarker key={`${layer} ${marker.key}`} marker={marker} />
+      {markers.map((marker) => (
+        <NativeMarker key={marker.key} marker={marker} />
       ))}
     </MapView>
   );

@@ -33,10 +33,10 @@ export function createAccountServices(core: Core, api: Api) {
     sync: engine.sync,
     conflicts: stores.conflicts,
 
-    /** Call it once, after the database has opened. It waits for no request. */
-    start() {
+    /** Call it after the database has opened, and again only if it fails. It waits for no request. */
+    async start() {
+      await session.inTurn(session.restore);
       engine.watchTriggers();
-      return session.inTurn(session.restore);
     },
   };
 }

@@ -122,6 +122,16 @@ describe('a shot', () => {
     expect(storedMeals()).toHaveLength(1);
     expect(phone.camera.views.size).toBe(0);
   });
+
+  test('holds off a switch of camera until it is saved', async () => {
+    await launch();
+    const facing = () => cameraProps().facing;
+    await tap('Take photo', { wait: 100 });
+    await tap('Switch camera', { wait: 400 });
+    expect([facing(), storedMeals().length]).toEqual(['back', 1]);
+    await tap('Switch camera');
+    expect(facing()).toBe('front');
+  });
 });
 
 describe('the camera', () => {

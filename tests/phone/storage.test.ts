@@ -100,13 +100,8 @@ describe('the library', () => {
   });
 
   test('a huge photo is shrunk as it is decoded, and stays in no cache', async () => {
-    const uri = writeTemporary(
-      'ImagePicker',
-      await picture({ width: 1600, height: 6400, turned: true }),
-    );
-    const save = (image) => image.saveJpeg({ width: image.size.width / 2, height: 1600 }, 0.8);
-    const saved = await device.images.edit(uri, save, { huge: true });
-    expect(await inspect(fileURLToPath(saved))).toMatchObject({ width: 400, upright: true });
+    await pick({ width: 4800, height: 6400, turned: true });
+    expect(await photoOf(storedMeals()[0])).toMatchObject({ width: 1200, upright: true });
     expect(phone.bitmaps).toEqual({ longestEdge: 3200, held: new Set(), cachedOnDisk: [] });
   });
 });

@@ -57,6 +57,19 @@ test('at 49 entries, five taps at once make one entry and meet the limit', async
   expect((await shoot()).outcome).toBe('saved');
 });
 
+test('the sensor fires at the tap, but not for a full diary', async () => {
+  const { shutter, addMeals } = launchApp();
+  const sensor = { takePhoto: jest.fn().mockRejectedValue(new Error('No file')) };
+  const shot = shutter.press(sensor);
+  expect(sensor.takePhoto).toHaveBeenCalledTimes(1);
+  await shot;
+
+  await addMeals(50);
+  await settle();
+  expect(await shutter.press(sensor)).toEqual({ outcome: 'limit' });
+  expect(sensor.takePhoto).toHaveBeenCalledTimes(1);
+});
+
 test('a shot and an import racing for the last place make one entry and leave no file', async () => {
   const { phone, core, addMeals, shoot, importer } = launchApp();
   await addMeals(49);

@@ -1,16 +1,8 @@
 import type { TFunction } from 'i18next';
 
 import { showToast } from '@/components/ui/toasts';
-import type { MealEntry } from '@/domain/meal';
 import { MAX_PICKED_PHOTOS, MAX_SOURCE_MEGABYTES, MAX_SOURCE_MEGAPIXELS } from '@/domain/photo';
 import type { ImportReport } from '@/services/importer';
-
-export function showSaved(t: TFunction, entry: MealEntry, openEntry: (id: string) => void) {
-  showToast('success', t('capture.saved'), {
-    detail: t(`mealType.${entry.mealType}`),
-    open: () => openEntry(entry.id),
-  });
-}
 
 /** Names each reason that a picked photo was left out. The guest limit has its own sheet. */
 export function showRefusals(t: TFunction, { saved, refused }: ImportReport) {
