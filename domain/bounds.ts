@@ -37,18 +37,18 @@ export function frameAround(
   };
 }
 
-/** Shows all of the bounds, with room for the pins at their edges and for the tab bar. */
-export function frameFitting({ west, south, east, north }: Bounds): Bounds {
+/** Shows all of the bounds, with room for the pins at their edges. */
+export function frameFitting(
+  { west, south, east, north }: Bounds,
+  leastSpan = STREET_SPAN,
+): Bounds {
   const centre = { lat: (south + north) / 2, lng: (west + east) / 2 };
   return frameAround(
     centre,
-    Math.max((east - west) * 1.3, STREET_SPAN),
-    Math.max((north - south) * 1.7, STREET_SPAN),
+    Math.max((east - west) * 1.3, leastSpan),
+    Math.max((north - south) * 1.4, leastSpan),
   );
 }
 
 export const zoomOf = ({ west, east }: Bounds, mapWidth: number) =>
   Math.log2((360 * mapWidth) / TILE_POINTS / (east - west));
-
-export const degreesAcross = (zoom: number, mapWidth: number) =>
-  (360 * mapWidth) / TILE_POINTS / 2 ** zoom;

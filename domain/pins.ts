@@ -1,61 +1,64 @@
 import Supercluster from 'supercluster';
 
-import {
-  boundsOf,
-  degreesAcross,
-  frameAround,
-  frameFitting,
-  zoomOf,
-  type Bounds,
-  type LngLat,
-} from './bounds';
+import { boundsOf, frameFitting, zoomOf, type Bounds, type LngLat } from './bounds';
 import type { Coordinates } from './meal';
 
 export const MAX_PINS = 200;
-// Meals still together at this zoom, within about 30 m, are at one spot: fixes scatter that much.
-const CLOSEST_ZOOM = 18;
 const CLUSTER_RADIUS = 64;
-
-export type Pin = Coordinates & { key: string; count: number; clusterId?: number };
+const CLOSEST_ZOOM = 18;
+// About 70 m: fixes at one table scatter that much. Anything wider splits by the closest zoom.
+const SAME_SPOT_DEGREES = 0.0007;
+// Places are rounded to this on their way from the database.
+const ROUNDING_DEGREES = 1e-6;
 
 /** What a tap on a pin leads to: a closer view, or the meals at that spot. */
-export type PinAction = { zoomTo: Bounds } | { spot: Bounds };
+type PinAction = { zoomTo: Bounds } | { spot: Bounds };
+export type Pin = Coordinates & { key: string; count: number; action(): PinAction };
+
+function actionFor(meals: LngLat[]): PinAction {
+  const bounds = boundsOf(meals);
+  const { west, south, east, north } = bounds;
+  if (Math.max(east - west, north - south) > SAME_SPOT_DEGREES)
+    return { zoomTo: frameFitting(bounds, SAME_SPOT_DEGREES) };
+  const margin = ROUNDING_DEGREES;
+  return {
+    spot: {
+      west: west - margin,
+      south: south - margin,
+      east: east + margin,
+      north: north + margin,
+    },
+  };
+}
 
 export function createPins(places: LngLat[]) {
-  const index = new Supercluster({ radius: CLUSTER_RADIUS, extent: 256, maxZoom: CLOSEST_ZOOM });
-  index.load([
-    { type: 'Feature', properties: {}, geometry: { type: 'MultiPoint', coordinates: places } },
-  ]);
-
-  // The index gives coordinates back a hair off, so a spot is a few centimetres wider.
-  function spotOf(meals: LngLat[]): Bounds {
-    const { west, south, east, north } = boundsOf(meals);
-    const hair = 5e-7;
-    return { west: west - hair, south: south - hair, east: east + hair, north: north + hair };
-  }
+  // Each zoom is clustered when it is first shown, since most never are.
+  const indexes: Record<number, Supercluster> = {};
+  const indexAt = (zoom: number) =>
+    (indexes[zoom] ??= new Supercluster({
+      radius: CLUSTER_RADIUS,
+      extent: 256,
+      minZoom: zoom,
+      maxZoom: zoom,
+    }).load([
+      { type: 'Feature', properties: {}, geometry: { type: 'MultiPoint', coordinates: places } },
+    ]));
 
   return {
     count: places.length,
     frame: frameFitting(boundsOf(places)),
 
     within(view: Bounds, mapWidth: number): Pin[] {
-      const zoom = Math.min(Math.round(zoomOf(view, mapWidth)), CLOSEST_ZOOM);
+      const zoom = Math.max(0, Math.min(Math.round(zoomOf(view, mapWidth)), CLOSEST_ZOOM));
+      const index = indexAt(zoom);
       const features = index.getClusters([view.west, view.south, view.east, view.north], zoom);
-      return features.slice(0, MAX_PINS).map(({ geometry, properties }) => {
-        const [lng, lat] = geometry.coordinates as LngLat;
-        const count = 'point_count' in properties ? Number(properties.point_count) : 1;
-        const clusterId = 'cluster_id' in properties ? Number(properties.cluster_id) : undefined;
-        return { key: `${lng},${lat},${count}`, lat, lng, count, clusterId };
+      return features.slice(0, MAX_PINS).map((feature) => {
+        const [lng, lat] = feature.geometry.coordinates as LngLat;
+        const count = Number(feature.properties.point_count ?? 1);
+        const meals = () => (count > 1 ? index.getLeaves(Number(feature.id), Infinity) : [feature]);
+        const action = () => actionFor(meals().map((meal) => meal.geometry.coordinates as LngLat));
+        return { key: `${lng},${lat},${count}`, lat, lng, count, action };
       });
-    },
-
-    actionFor(pin: Pin, mapWidth: number): PinAction {
-      if (pin.clusterId === undefined) return { spot: spotOf([[pin.lng, pin.lat]]) };
-      const splitsAt = index.getClusterExpansionZoom(pin.clusterId);
-      if (splitsAt <= CLOSEST_ZOOM)
-        return { zoomTo: frameAround(pin, degreesAcross(splitsAt, mapWidth)) };
-      const meals = index.getLeaves(pin.clusterId, Infinity);
-      return { spot: spotOf(meals.map((meal) => meal.geometry.coordinates as LngLat)) };
     },
   };
 }

@@ -38,6 +38,9 @@ function filtered(db: Database, { search, mealTypes, wouldEatAgain, place }: Mea
   return wouldEatAgain ? query.where('wouldEatAgain', '=', 1) : query;
 }
 
+// SQLite prints integers several times faster than decimals.
+const millionths = (column: string) => sql`cast(round(${sql.ref(column)} * 1e6) as integer)`;
+
 /** Search, filter, sort and paging, all done by SQLite. */
 export function createMealQueries(db: Database) {
   return {
@@ -71,9 +74,13 @@ export function createMealQueries(db: Database) {
     /** Where each matching meal was. One JSON value crosses the bridge far faster than rows do. */
     async places(filter: MealFilter): Promise<LngLat[]> {
       const { json } = await filtered(db, { ...filter, place: 'any' })
-        .select(sql<string>`json_group_array(json_array(lng, lat))`.as('json'))
+        .select(
+          sql<string>`json_group_array(json_array(${millionths('lng')}, ${millionths('lat')}))`.as(
+            'json',
+          ),
+        )
         .executeTakeFirstOrThrow();
-      return JSON.parse(json);
+      return (JSON.parse(json) as LngLat[]).map(([lng, lat]) => [lng / 1e6, lat / 1e6]);
     },
   };
 }

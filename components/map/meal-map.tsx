@@ -25,7 +25,7 @@ function PinnedMap({ filter, pins, width }: { filter: MealFilter; pins: Pins; wi
   const [zoomed, setZoomed] = useState<{ from: Bounds; to: Bounds } | null>(null);
 
   function press(pin: Pin) {
-    const action = pins.actionFor(pin, width);
+    const action = pin.action();
     if ('spot' in action) return setSpot({ key: pin.key, bounds: action.spot });
     setSpot(null);
     setZoomed({ from: pins.frame, to: action.zoomTo });

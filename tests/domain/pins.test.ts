@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import { frameAround } from '@/domain/bounds';
 import { createPins, MAX_PINS } from '@/domain/pins';
 import { pinnedAt } from '@/domain/place';
@@ -20,13 +22,31 @@ test('a cluster zooms until it splits, and meals at one spot open as a list', ()
   const [all] = pins.within(frameAround({ lat: 37.5, lng: 127 }, 2, 2), WIDTH);
   expect(all.count).toBe(4);
 
-  const split = pins.within(pins.actionFor(all, WIDTH).zoomTo, WIDTH);
+  const split = pins.within(all.action().zoomTo, WIDTH);
   expect(split.map((pin) => pin.count).sort()).toEqual([1, 3]);
-  const { spot } = pins.actionFor(
-    split.find((pin) => pin.count === 3),
-    WIDTH,
-  );
+  const { spot } = split.find((pin) => pin.count === 3).action();
   expect([holds(spot, HOME), holds(spot, cafe)]).toEqual([true, false]);
+});
+
+test('tapping clusters always ends at a spot', () => {
+  const scale = fc.constantFrom(1e-6, 1e-5, 1e-3, 0.04);
+  const offsets = fc.array(fc.tuple(fc.nat(999), fc.nat(999)), {
+    minLength: 1,
+    maxLength: 60,
+    size: 'max',
+  });
+  const endsAtASpot = (step, points) => {
+    const pins = createPins(points.map(([x, y]) => [HOME[0] + x * step, HOME[1] + y * step]));
+    let action = { zoomTo: pins.frame };
+    for (let taps = 0; action.zoomTo && taps < 12; taps += 1) {
+      action = pins
+        .within(action.zoomTo, WIDTH)
+        .sort((a, b) => b.count - a.count)[0]
+        .action();
+    }
+    expect(action).toHaveProperty('spot');
+  };
+  fc.assert(fc.property(scale, offsets, endsAtASpot), { seed: 4 });
 });
 
 test('a large screen full of meals gets no more pins than the limit', () => {
