@@ -13,15 +13,15 @@ import type { ScreenProps } from '@/constants/routes';
 import type { MealEntry } from '@/domain/meal';
 import { useEntryForm } from '@/hooks/use-entry-form';
 
-function Editor({ stored }: { stored: MealEntry }) {
-  const form = useEntryForm(stored);
+function Editor({ entry }: { entry: MealEntry }) {
+  const form = useEntryForm(entry);
   return (
-    <HeroLayout entry={stored}>
+    <HeroLayout entry={entry}>
       <TitleField form={form} />
       <WhenChips form={form} />
       <ImportProgress />
       <SaveGuard form={form} />
-      {stored.syncState === 'conflict' && <ConflictBanner entry={stored} />}
+      {entry.syncState === 'conflict' && <ConflictBanner entry={entry} />}
       <VerdictCard form={form} />
       <NoteCard form={form} />
       <NutritionCard form={form} />
@@ -32,6 +32,6 @@ function Editor({ stored }: { stored: MealEntry }) {
 
 export function EntryScreen({ route }: ScreenProps<'Entry'>) {
   return (
-    <WithMeal id={route.params.id}>{(entry) => <Editor key={entry.id} stored={entry} />}</WithMeal>
+    <WithMeal id={route.params.id}>{(entry) => <Editor key={entry.id} entry={entry} />}</WithMeal>
   );
 }

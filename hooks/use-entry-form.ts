@@ -1,6 +1,5 @@
 import { useEffect, useState } from 'react';
 import { useController, useForm, type UseFormReturn } from 'react-hook-form';
-import { useStore } from 'zustand';
 
 import { useServices } from '@/context/services-context';
 import type { MealEntry } from '@/domain/meal';
@@ -10,9 +9,7 @@ type ChosenField = 'mealType' | 'rating' | 'wouldEatAgain' | 'capturedAt';
 type FormValues = Record<TypedField, string> & Pick<MealEntry, ChosenField>;
 
 export type EntryForm = Pick<UseFormReturn<FormValues>, 'control' | 'setValue'> & {
-  /** The meal with its unsaved edits. */
   entry: MealEntry;
-  saveFailed: boolean;
 };
 
 const valuesOf = (entry: MealEntry) =>
@@ -23,12 +20,10 @@ const valuesOf = (entry: MealEntry) =>
     ]),
   ) as FormValues;
 
-export function useEntryForm(stored: MealEntry): EntryForm {
-  const draft = useStore(useServices().drafts.state, (drafts) => drafts[stored.id]);
-  const entry = { ...stored, ...draft?.edit };
+export function useEntryForm(entry: MealEntry): EntryForm {
   const [defaultValues] = useState(() => valuesOf(entry));
   const { control, setValue } = useForm<FormValues>({ mode: 'onChange', defaultValues });
-  return { control, setValue, entry, saveFailed: draft?.failed ?? false };
+  return { control, setValue, entry };
 }
 
 /** A field that is set with a tap. */

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useStore } from 'zustand';
 
 import { useServices } from '@/context/services-context';
 import { NO_FILTER, type MealFilter, type Sort } from '@/domain/meal-query';
@@ -34,10 +35,17 @@ export function useLatestMeal(filter = NO_FILTER) {
   }).data;
 }
 
+/** A meal with its unsaved edits. Read together, so that an edit never blinks out as it is saved. */
 export function useMeal(id: string) {
-  const { meals } = useServices().stores;
-  // Not kept, so that a form never opens on stale values.
-  return useQuery({ queryKey: mealKey(id), queryFn: () => meals.find(id), gcTime: 0 });
+  const { drafts, stores } = useServices();
+  const edit = useStore(drafts.state, (all) => all[id]?.edit);
+  const { data, isPending, isError, refetch } = useQuery({
+    queryKey: mealKey(id),
+    queryFn: () => stores.meals.find(id),
+    // Not kept, so that a form never opens on stale values.
+    gcTime: 0,
+  });
+  return { entry: data && { ...data, ...edit }, isPending, isError, refetch };
 }
 
 export function useGuestCount() {

@@ -2,6 +2,8 @@ import { wallClock, type Moment } from '@/domain/local-time';
 import { once } from '@/domain/once';
 import type { Language } from '@/domain/settings';
 
+export const NO_BREAK_SPACE = '\u00a0';
+
 function createFormats(locale: string) {
   // Wall-clock dates carry their local time in their UTC fields.
   const dates = (options: Intl.DateTimeFormatOptions) =>
@@ -18,7 +20,7 @@ function createFormats(locale: string) {
   const [longDay, shortDay] = [days('long'), days('short')];
   const times = dates({ hour: 'numeric', minute: '2-digit' });
   const numbers = once(() => new Intl.NumberFormat(locale));
-  const time = (moment: Moment) => times().format(wallClock(moment));
+  const time = (moment: Moment) => times().format(wallClock(moment)).replace(' ', NO_BREAK_SPACE);
 
   return {
     time,

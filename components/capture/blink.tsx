@@ -16,13 +16,8 @@ export function Blink() {
   const styles = useStyles();
   const exposures = useStore(useServices().shutter.state, (shutter) => shutter.exposures);
   const [exposuresAtMount] = useState(exposures);
-  return (
-    <Animated.View
-      key={exposures}
-      testID="blink"
-      style={[styles.curtain, exposures > exposuresAtMount && FADE]}
-    />
-  );
+  if (exposures === exposuresAtMount) return null;
+  return <Animated.View key={exposures} testID="blink" style={[styles.curtain, FADE]} />;
 }
 
 const useStyles = themedStyles((colors) => ({

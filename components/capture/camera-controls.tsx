@@ -38,7 +38,7 @@ export function CameraControls({ library, onOpenDiary }: CameraScreenProps) {
 
   return (
     <Fill>
-      {warm && <Blink />}
+      <Blink />
       {warm && <PinchArea onPinch={viewfinder.zoomBy} />}
       <TopCorners>
         <RoundButton

@@ -1,26 +1,37 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card, Fill, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { TOUCH_TARGET } from '@/constants/theme';
-import { themedStyles } from '@/context/theme-context';
+import { themedStyles, useTheme } from '@/context/theme-context';
 import { NUTRIENTS, type Nutrient } from '@/domain/meal';
 import { useTypedField, type EntryForm } from '@/hooks/use-entry-form';
 
 import { FieldError } from './field-error';
 
 const UNSET = '–';
+const IN_THREES: Nutrient[][] = [
+  ['proteinG', 'carbsG', 'fatG'],
+  ['fiberG', 'sugarG', 'sodiumMg'],
+];
+const IN_TWOS: Nutrient[][] = [
+  ['proteinG', 'carbsG'],
+  ['fatG', 'fiberG'],
+  ['sugarG', 'sodiumMg'],
+];
+// The narrowest screen that fits three of the longest amounts, at the default text size.
+const WIDTH_FOR_THREE = 330;
 
-function NutrientTile({ form, name, wide }: { form: EntryForm; name: Nutrient; wide: boolean }) {
+function NutrientTile({ form, name }: { form: EntryForm; name: Nutrient }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const input = useTypedField(form, name);
   const { unit, whole } = NUTRIENTS[name];
   const variant = name === 'calories' ? 'title' : 'section';
   return (
-    <Fill style={wide && styles.wide}>
+    <Fill>
       <Text aria-hidden variant="caption" color="muted" style={styles.label}>
         {t(`nutrient.${name}`)}
       </Text>
@@ -51,8 +62,8 @@ function TileRow({ form, names }: { form: EntryForm; names: Nutrient[] }) {
   return (
     <View>
       <Row>
-        {names.map((name, column) => (
-          <NutrientTile key={name} form={form} name={name} wide={column === 2} />
+        {names.map((name) => (
+          <NutrientTile key={name} form={form} name={name} />
         ))}
       </Row>
       {names.map((name) => (
@@ -64,12 +75,15 @@ function TileRow({ form, names }: { form: EntryForm; names: Nutrient[] }) {
 
 export function NutritionCard({ form }: { form: EntryForm }) {
   const styles = useStyles();
+  const screen = useWindowDimensions();
+  const cramped = screen.width < WIDTH_FOR_THREE * screen.fontScale * useTheme().fontScale;
   return (
     <Card style={styles.card}>
       <TileRow form={form} names={['calories']} />
       <View style={styles.rule} />
-      <TileRow form={form} names={['proteinG', 'carbsG', 'fatG']} />
-      <TileRow form={form} names={['fiberG', 'sugarG', 'sodiumMg']} />
+      {(cramped ? IN_TWOS : IN_THREES).map((names) => (
+        <TileRow key={names[0]} form={form} names={names} />
+      ))}
     </Card>
   );
 }
@@ -77,8 +91,6 @@ export function NutritionCard({ form }: { form: EntryForm }) {
 const useStyles = themedStyles((colors) => ({
   card: { gap: 4, paddingBottom: 8 },
   rule: { height: 1, marginBottom: 6, backgroundColor: colors.well },
-  // The last column holds sodium, the longest number.
-  wide: { flex: 1.5 },
   label: { marginBottom: -6 },
   value: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
 }));

@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { useEffect, useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
@@ -12,10 +13,12 @@ import { useServices } from '@/context/services-context';
 import type { EntryForm } from '@/hooks/use-entry-form';
 
 /** Saves on the way out, and speaks up wherever typed text would otherwise be lost. */
-export function SaveGuard({ form: { control, entry, saveFailed } }: { form: EntryForm }) {
+export function SaveGuard({ form: { control, entry } }: { form: EntryForm }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { run: save, busy } = useAction(useServices().drafts.save, t('entry.saveFailed'));
+  const { drafts } = useServices();
+  const saveFailed = useStore(drafts.state, (all) => all[entry.id]?.failed);
+  const { run: save, busy } = useAction(drafts.save, t('entry.saveFailed'));
   const { errors } = useFormState({ control });
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
   const { id } = entry;

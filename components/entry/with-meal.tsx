@@ -11,8 +11,8 @@ import { useMeal } from '@/hooks/use-meals';
 /** Loads a meal for its screen, which another device may delete at any time. */
 export function WithMeal({ id, children }: { id: string; children(entry: MealEntry): ReactNode }) {
   const { t } = useTranslation();
-  const { data, isPending, isError, refetch } = useMeal(id);
-  if (data) return children(data);
+  const { entry, isPending, isError, refetch } = useMeal(id);
+  if (entry) return children(entry);
   if (isPending) return <Page />;
   return (
     <PushedPage>

@@ -5,6 +5,7 @@ import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { NUTRIENT_NAMES, type MealEntry, type Nutrient } from '@/domain/meal';
 import { useFormats } from '@/hooks/use-formats';
+import { NO_BREAK_SPACE } from '@/locales/formats';
 
 /** Whatever nutrition is set, and nothing for the rest. */
 export function NutritionLine({ entry }: { entry: MealEntry }) {
@@ -21,8 +22,8 @@ export function NutritionLine({ entry }: { entry: MealEntry }) {
   // Lines break between amounts, never inside one.
   const details = others
     .filter(Boolean)
-    .map((text) => text.replaceAll(' ', '\u00a0'))
-    .join('\u00a0· ');
+    .map((text) => text.replaceAll(' ', NO_BREAK_SPACE))
+    .join(`${NO_BREAK_SPACE}· `);
 
   if (!calories && !details) return null;
   return (

@@ -68,6 +68,8 @@ export function Sheet({
           handleComponent={Handle}
           animationConfigs={SLIDE}
           topInset={insets.top + GUTTER}
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
           enablePanDownToClose
           enableContentPanningGesture={!holdsWheels}
           onClose={onClose}

@@ -39,6 +39,8 @@ function Preview(props: PreviewProps) {
   return (
     <webcam.Preview
       {...props}
+      // A browser says that it is ready before the video plays, and a shot then comes out black.
+      onReady={() => document.querySelector('video')?.addEventListener('playing', props.onReady)}
       onError={async () => ((await hasWebcam()) ? props.onError() : setDrawn(true))}
     />
   );

@@ -1,4 +1,5 @@
 import { chromium } from '@playwright/test';
+import sharp from 'sharp';
 
 import { launchOptions } from '@/dev/harness/chromium';
 
@@ -33,6 +34,20 @@ test('a meal outlives the browser closing right after "Saved", and is then finis
     exif: undefined,
   });
   await profile.close();
+});
+
+test('a shot at the very moment that the shutter is live has a picture', async ({ app, page }) => {
+  await page.addInitScript(() => {
+    new MutationObserver((_, observer) => {
+      const shutter = document.querySelector('[aria-label="Take photo"]:enabled');
+      if (shutter) observer.disconnect();
+      if (shutter) setTimeout(() => shutter.click());
+    }).observe(document, { subtree: true, childList: true, attributes: true });
+  });
+  await app.open();
+  await app.expectPhotos(1);
+  const [name] = await app.storedFiles('photos');
+  expect((await sharp(await app.readFile(`photos/${name}`)).stats()).entropy).toBeGreaterThan(3);
 });
 
 test('20 taps in a burst make 20 entries', async ({ app }) => {

@@ -43,6 +43,22 @@ test('autosave leaves a focused field and its half-typed syllable alone', async 
   await expect(app.field('Sodium')).toHaveValue('1,200');
 });
 
+test('a field that was left keeps its value through the autosave', async ({ app, page }) => {
+  await app.field('Sodium').fill('480');
+  await app.field('Sodium').blur();
+  const changes = await app.field('Sodium').evaluateHandle((field) => {
+    const seen = [];
+    new MutationObserver(() => seen.push(field.value)).observe(field, {
+      attributeFilter: ['value'],
+    });
+    return seen;
+  });
+  await page.waitForTimeout(1500);
+  expect((await changes.jsonValue()).filter((value) => value !== '480')).toEqual([]);
+  await app.press('Back');
+  await expect(app.rows).toContainText('Sodium 480 mg');
+});
+
 test('text that is too long is neither cut nor dropped without a question', async ({
   app,
   page,
