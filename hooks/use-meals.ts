@@ -31,7 +31,7 @@ export function useLatestMeal(filter = NO_FILTER) {
   const { queries } = useServices().stores;
   return useQuery({
     queryKey: ['latest', filter],
-    queryFn: async () => (await queries.page(filter, 'newest', 1)).entries[0] ?? null,
+    queryFn: () => queries.latest(filter),
   }).data;
 }
 

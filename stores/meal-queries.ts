@@ -13,6 +13,8 @@ import type { Schema } from './schema';
 export type PageCursor = [rank: string | number, capturedAt: string, id: string];
 export type MealPage = { entries: MealEntry[]; next: PageCursor | null };
 
+const MEALS_IN_A_DAY = 10;
+
 function matches({ literal, globs }: SearchTerm) {
   const contains = sql<SqlBool>`instr(searchText, ${literal}) > 0`;
   if (globs.length === 0) return contains;
@@ -69,6 +71,12 @@ export function createMealQueries(db: Database) {
         entries: rows.map(({ rank: _rank, ...row }) => toEntry(row)),
         next: last ? [last.rank, last.capturedAt, last.id] : null,
       };
+    },
+
+    /** The last one added. After a flight west, that isn't quite the top of the timeline. */
+    async latest(filter: MealFilter): Promise<MealEntry | null> {
+      const { entries } = await this.page(filter, 'newest', MEALS_IN_A_DAY);
+      return entries.sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt))[0] ?? null;
     },
 
     /** Where each matching meal was. One JSON value crosses the bridge far faster than rows do. */

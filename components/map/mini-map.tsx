@@ -15,4 +15,4 @@ export function MiniMap({ lat, lng }: Coordinates) {
   );
 }
 
-const styles = StyleSheet.create({ map: { height: 160, borderRadius: RADIUS.photo } });
+const styles = StyleSheet.create({ map: { height: 180, borderRadius: RADIUS.photo } });

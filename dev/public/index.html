@@ -27,6 +27,12 @@
       * {
         scrollbar-width: none;
       }
+      dialog {
+        max-width: 280px;
+        border: 0;
+        border-radius: 20px;
+        font: 15px Inter;
+      }
       /* A covered screen keeps its layout and is out of reach, as it is on a phone. */
       div[style*='display: none'],
       div[style*='z-index: -1'] {

@@ -4,8 +4,13 @@ import { camera as webcam, type Camera, type PreviewProps } from '@/device/camer
 
 import { dishAddress, photographDish } from '../sample/dish-photos';
 
-const hasWebcam = async () =>
-  (await navigator.mediaDevices.enumerateDevices()).some(({ kind }) => kind === 'videoinput');
+let knownToLackWebcam = false;
+
+async function hasWebcam() {
+  const devices = await navigator.mediaDevices.enumerateDevices();
+  knownToLackWebcam = !devices.some(({ kind }) => kind === 'videoinput');
+  return !knownToLackWebcam;
+}
 
 /** Shows a drawn dish, and the next one after each shot. */
 function DrawnPreview({ ref, magnification, onReady }: PreviewProps) {
@@ -34,7 +39,7 @@ function DrawnPreview({ ref, magnification, onReady }: PreviewProps) {
 }
 
 function Preview(props: PreviewProps) {
-  const [drawn, setDrawn] = useState(false);
+  const [drawn, setDrawn] = useState(() => knownToLackWebcam);
   if (drawn) return <DrawnPreview {...props} />;
   return (
     <webcam.Preview

@@ -117,4 +117,5 @@ test('each day stays together when a flight crosses the date line', async () => 
   await addMeal({ title: 'LA 1st', capturedAt: '2026-03-02T05:00:00.000Z', utcOffsetMin: -480 });
   const { entries } = await queries.page(NO_FILTER, 'newest', 9);
   expect(entries.map((meal) => meal.title)).toEqual(['Seoul 2nd', 'LA 1st', 'Seoul 1st']);
+  expect((await queries.latest(NO_FILTER)).title).toBe('LA 1st');
 });
