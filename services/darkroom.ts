@@ -26,7 +26,7 @@ export function createDarkroom(
   rightOfWay: RightOfWay,
 ) {
   const { files, newId } = device;
-  const printer = createPhotoPrinter(device);
+  const printer = createPhotoPrinter(device, rightOfWay);
   const turn = new Mutex();
   const beingSaved = new Set<string>();
 
@@ -84,7 +84,6 @@ export function createDarkroom(
     /** Resizes every kept original. One that fails stays as it is, for the next call. */
     async finishOriginals() {
       for (const meal of await photos.originals()) {
-        await rightOfWay.giveWay();
         await turn.runExclusive(() => finish(meal)).catch(tryAgainLater);
       }
     },
@@ -110,5 +109,3 @@ export function createDarkroom(
       }),
   };
 }
-
-export type Darkroom = ReturnType<typeof createDarkroom>;

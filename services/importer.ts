@@ -16,7 +16,7 @@ export type ImportReport = { saved: MealEntry[]; refused: Refusal[] };
 type Save = (picked: PickedPhoto) => Promise<MealEntry | Refusal>;
 
 /** Brings photos in from the picker, as new meals or in place of a meal's photo. */
-export function createImporter({ device, stores, darkroom, presence, rightOfWay }: Core) {
+export function createImporter({ device, stores, darkroom, presence }: Core) {
   const { clock, files, photoPicker } = device;
   const progress = createStore<{ done: number; total: number } | null>(() => null);
 
@@ -25,7 +25,6 @@ export function createImporter({ device, stores, darkroom, presence, rightOfWay 
     claim: (photo: MealPhoto) => Promise<MealEntry | null>,
   ): Promise<MealEntry | Refusal | null> {
     if (isTooLarge(picked)) return 'tooLarge';
-    await rightOfWay.giveWay();
     return darkroom
       .develop(picked, claim)
       .catch((error) => (error instanceof UnreadablePhotoError ? 'unreadable' : 'failed'));

@@ -9,16 +9,22 @@ import {
   type Size,
 } from '@/domain/photo';
 
+import type { RightOfWay } from './right-of-way';
+
 /** The source could not be decoded, as against a result that could not be stored. */
 export class UnreadablePhotoError extends Error {}
 
 /** Writes a photo's 1600 px file and its thumbnail, and reads each back to check it. */
-export function createPhotoPrinter({ files, images }: Pick<Device, 'files' | 'images'>) {
+export function createPhotoPrinter(
+  { files, images }: Pick<Device, 'files' | 'images'>,
+  { giveWay }: RightOfWay,
+) {
   async function verify(path: string) {
     if (!isWholeJpeg(await files.read(path))) throw new Error(`${path} was cut short`);
   }
 
   async function print(image: OpenImage, size: Size, path: string) {
+    await giveWay();
     const temporary = await image.saveJpeg(size, JPEG_QUALITY);
     try {
       await files.keep(temporary, path);
@@ -34,6 +40,7 @@ export function createPhotoPrinter({ files, images }: Pick<Device, 'files' | 'im
       decoded = true;
       return work(image);
     }
+    await giveWay();
     try {
       await images.edit(uri, onDecoded, { huge });
     } catch (cause) {
