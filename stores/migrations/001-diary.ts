@@ -59,6 +59,7 @@ export const diary = [
   `create index mealsByRatingHigh on meals (ratingHighRank, ${ORDER_TAIL}) ${LIVE}`,
   `create index mealsByRatingLow on meals (ratingLowRank, ${ORDER_TAIL}) ${LIVE}`,
   `create index mealsByPlace on meals (lat, lng, mealType, wouldEatAgain, deletedAt) ${LIVE} and lat is not null`,
+  `create index mealsByAge on meals (createdAt) ${LIVE}`,
   `create index guestMeals on meals (ownerId) ${LIVE} and ownerId is null`,
   `create index mealsToResize on meals (photoState, capturedAt) ${LIVE} and photoState = 'original'`,
   `create index mealsToName on meals (awaiting, capturedAt) ${LIVE} and awaiting = 'name'`,

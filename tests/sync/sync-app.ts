@@ -24,8 +24,9 @@ export const subjectOf = (jpeg) => jpeg && Buffer.from(jpeg.subarray(6, 4 + jpeg
 export const keyOf = (subject) => createHash('sha256').update(photoOf(subject)).digest('hex');
 
 const CAMERA_SIZE = ' at full size';
+const SENSOR = { width: 4032, height: 3024 };
 const codec = {
-  size: async () => ({ width: 4032, height: 3024 }),
+  size: async () => SENSOR,
   resize: async (jpeg) => photoOf(subjectOf(jpeg).replace(CAMERA_SIZE, '')),
 };
 
@@ -103,7 +104,9 @@ function launch(phone, backend, options) {
       return ids;
     },
     replacePhoto: (id, subject) =>
-      core.darkroom.develop(cameraFile(subject), (photo) => meals.replacePhoto(id, photo)),
+      core.darkroom.develop({ uri: cameraFile(subject), ...SENSOR }, (photo) =>
+        meals.replacePhoto(id, photo),
+      ),
 
     rows: () => phone.sqlite.prepare('select * from meals order by id').all(),
     ids: () => app.rows().map(({ id }) => id),
