@@ -33,6 +33,9 @@ export class ApiError extends Error {
 export const hasStatus = (error: unknown, ...statuses: number[]) =>
   error instanceof ApiError && statuses.some((status) => status === error.status);
 
+/** The server may have done the work all the same. */
+export const isUnanswered = (error: unknown) => error instanceof ApiError && error.status === null;
+
 /** The same request may well succeed later. */
 export const isUnreachable = (error: unknown) =>
   error instanceof ApiError &&

@@ -10,7 +10,6 @@ export function createEraser(core: Core, { erasure, position }: SyncStores) {
     /** A listener may return a promise. If it rejects, it is called again at the next launch. */
     onErased(listener: () => unknown) {
       listeners.add(listener);
-      return () => void listeners.delete(listener);
     },
 
     /** It stays due until every step has succeeded, so neither a kill nor an error skips one. */

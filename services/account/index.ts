@@ -7,8 +7,6 @@ import { createLeaving } from './leaving';
 import { createSession } from './session';
 import { createSignIn } from './sign-in';
 
-export type { DeleteResult, SignOutResult } from './leaving';
-export type { AccountState } from './session';
 export type { SignInResult } from './sign-in';
 
 /** Everything that an account adds to a guest's diary. */
@@ -40,5 +38,3 @@ export function createAccountServices(core: Core, api: Api) {
     },
   };
 }
-
-export type AccountServices = ReturnType<typeof createAccountServices>;

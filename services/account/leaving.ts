@@ -1,8 +1,9 @@
 import pTimeout from 'p-timeout';
 
+import type { Account } from '@/domain/account';
 import type { SyncStores } from '@/stores/sync';
 
-import { hasStatus, type Api } from '../api-client';
+import { hasStatus, isUnanswered, type Api } from '../api-client';
 import type { Core } from '../core';
 import type { SyncEngine } from '../sync';
 import { createLossNotice } from './loss-notice';
@@ -10,15 +11,30 @@ import type { Session } from './session';
 
 const LAST_SYNC_MS = 5000;
 
-export type SignOutResult =
-  { outcome: 'signedOut' } | { outcome: 'moreUnsynced'; unsynced: number };
-export type DeleteResult = 'deleted' | 'unreachable' | 'expired';
+type SignOutResult = { outcome: 'signedOut' } | { outcome: 'moreUnsynced'; unsynced: number };
+/** After `unanswered`, the account may or may not be there. */
+type DeleteResult = 'deleted' | 'unanswered' | 'unreachable' | 'expired';
 
 type Parts = { core: Core; api: Api; stores: SyncStores; engine: SyncEngine; session: Session };
 
 /** The two ways in which a person takes their account off the phone. */
 export function createLeaving({ core, api, stores, engine, session }: Parts) {
   const notice = createLossNotice();
+  // Each sign-in makes a new object, so the doubt ends with its session.
+  let perhapsDeleted: Account | null = null;
+
+  async function askToDelete(): Promise<DeleteResult> {
+    const token = session.token();
+    if (!token) return 'expired';
+    const { online } = core.presence.state.getState();
+    try {
+      await api.session({ token }).deleteAccount();
+      return 'deleted';
+    } catch (error) {
+      if (hasStatus(error, 401)) return 'expired';
+      return online && isUnanswered(error) ? 'unanswered' : 'unreachable';
+    }
+  }
 
   return {
     /** Tries one quick sync, and gives the number of changes that signing out would then lose. */
@@ -26,7 +42,10 @@ export function createLeaving({ core, api, stores, engine, session }: Parts) {
       // A meal just shot can't be sent until it is resized.
       const lastSync = core.tidy().then(engine.syncMeals);
       await pTimeout(lastSync, { milliseconds: LAST_SYNC_MS, message: false });
-      return notice.announce(await stores.accounts.unsyncedChanges());
+      // In turn, so that a 401 from that sync has expired the session first.
+      return session.inTurn(async () =>
+        notice.announce(await stores.accounts.unsyncedChanges(session.state.getState())),
+      );
     },
 
     /** Drops only changes that were in the last count, whether it or the call above gave it. */
@@ -40,17 +59,14 @@ export function createLeaving({ core, api, stores, engine, session }: Parts) {
 
     deleteAccount: () =>
       session.inTurn(async (): Promise<DeleteResult> => {
-        const token = session.token();
-        if (!token) return 'expired';
-        try {
-          await api.session({ token }).deleteAccount();
-        } catch (error) {
-          if (!hasStatus(error, 401)) return 'unreachable';
-          await session.expire();
-          return 'expired';
-        }
-        await session.close(() => true);
-        return 'deleted';
+        const { account } = session.state.getState();
+        if (!account) return 'expired';
+        const answer = await askToDelete();
+        const result = answer === 'expired' && account === perhapsDeleted ? 'deleted' : answer;
+        if (result === 'unanswered') perhapsDeleted = account;
+        if (result === 'expired') await session.expire();
+        if (result === 'deleted') await session.close(() => true);
+        return result;
       }),
   };
 }

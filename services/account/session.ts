@@ -12,7 +12,7 @@ import type { SyncEngine } from '../sync';
 import { tryAgainLater } from '../try-again-later';
 import { createEraser } from './eraser';
 
-export type AccountState = { loaded: boolean; account: Account | null; expired: boolean };
+type AccountState = { loaded: boolean; account: Account | null; expired: boolean };
 
 /** Keeps the account's row, its token and its syncing in step. Call each change inside `inTurn`. */
 export function createSession(core: Core, api: Api, stores: SyncStores, engine: SyncEngine) {
@@ -86,7 +86,7 @@ export function createSession(core: Core, api: Api, stores: SyncStores, engine: 
 
     /** Takes the account off the phone, unless its unsynced changes may not be lost. */
     async close(mayLose: (changes: string[]) => boolean): Promise<boolean> {
-      if (!(await accounts.remove(mayLose))) return false;
+      if (!(await accounts.remove(state.getState(), mayLose))) return false;
       if (current) revoke(current.token);
       await dropToken();
       state.setState({ account: null, expired: false });

@@ -2,14 +2,18 @@ import type { Account } from '@/domain/account';
 
 import type { Database } from '../database';
 import type { DiaryEvents } from '../diary-events';
-import { isPending } from './sync-rows';
 
-/** Names each change that exists only on this phone. Another edit gives a meal another name. */
-async function unsyncedChanges(db: Database): Promise<string[]> {
+type Standing = { expired: boolean };
+
+/**
+ * Names each change that may exist only on this phone. Another edit gives a meal another name.
+ * Once the session has expired that is every meal, since the server may have lost them with it.
+ */
+async function unsyncedChanges(db: Database, { expired }: Standing): Promise<string[]> {
   const rows = await db
     .selectFrom('meals')
     .select(['id', 'updatedAt'])
-    .where((eb) => eb.or([isPending, eb('lostValues', 'is not', null)]))
+    .where('syncState', 'not in', expired ? ['local'] : ['local', 'synced'])
     .execute();
   return rows.map(({ id, updatedAt }) => `${id} ${updatedAt}`);
 }
@@ -42,12 +46,12 @@ export function createAccountStore(db: Database, events: DiaryEvents) {
       events.changed();
     },
 
-    unsyncedChanges: () => unsyncedChanges(db),
+    unsyncedChanges: (standing: Standing) => unsyncedChanges(db, standing),
 
     /** Asks and removes in one transaction, so that no save can come between the two. */
-    remove: (mayLose: (changes: string[]) => boolean): Promise<boolean> =>
+    remove: (standing: Standing, mayLose: (changes: string[]) => boolean): Promise<boolean> =>
       db.transaction().execute(async (trx) => {
-        if (!mayLose(await unsyncedChanges(trx))) return false;
+        if (!mayLose(await unsyncedChanges(trx, standing))) return false;
         await trx.deleteFrom('meals').where('ownerId', 'is not', null).execute();
         await trx.deleteFrom('tombstones').execute();
         await trx.deleteFrom('account').execute();

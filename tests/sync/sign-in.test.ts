@@ -130,7 +130,7 @@ describe('another account that signs in after a 401', () => {
 
   test("neither sees nor uploads the first one's meals", async () => {
     const { a, other, asked } = await withUnsyncedMeal();
-    assert.deepEqual([asked.outcome, asked.unsynced, a.ids().length], ['otherAccount', 1, 2]);
+    assert.deepEqual([asked.outcome, asked.unsynced, a.ids().length], ['otherAccount', 2, 2]);
 
     assert.deepEqual(await asked.confirm(), { outcome: 'signedIn' });
     asked.decline();
@@ -151,13 +151,14 @@ describe('another account that signs in after a 401', () => {
     const { a, asked } = await withUnsyncedMeal();
     await a.addMeal();
     const again = await asked.confirm();
-    assert.deepEqual([again.outcome, again.unsynced, a.ids().length], ['otherAccount', 2, 3]);
+    assert.deepEqual([again.outcome, again.unsynced, a.ids().length], ['otherAccount', 3, 3]);
     assert.deepEqual(await again.confirm(), { outcome: 'signedIn' });
   });
 
-  test('is not asked if everything was synced', async () => {
+  test('asks even if everything was synced, since the server may have lost it', async () => {
     const { a } = await world.pair();
     await expire(a);
-    assert.deepEqual([await a.signInAs(newLogin()), a.ids()], [{ outcome: 'signedIn' }, []]);
+    const asked = await a.signInAs(newLogin());
+    assert.deepEqual([asked.outcome, asked.unsynced, a.ids().length], ['otherAccount', 1, 1]);
   });
 });

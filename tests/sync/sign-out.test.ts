@@ -91,6 +91,14 @@ describe('signing out', () => {
     assert.equal(await a.account.unsyncedAfterLastSync(), 1);
   });
 
+  test('counts every meal once its last sync has met a 401', async () => {
+    const { a, b, id } = await world.pair();
+    await b.account.deleteAccount();
+    assert.equal(await a.account.unsyncedAfterLastSync(), 1);
+    assert.deepEqual(await a.account.signOut(0), { outcome: 'moreUnsynced', unsynced: 1 });
+    assert.equal(a.photo(id), 'rice');
+  });
+
   test('asks again after a save or an edit, even if the count is the same', async () => {
     const a = await world.signedIn();
     cutNetwork(a);
@@ -166,6 +174,32 @@ describe('deleting the account', () => {
     await sync(b);
     await until(() => b.account.state.getState().expired);
     assert.deepEqual(await world.held(login), { entries: [], photos: [] });
+  });
+
+  for (const finder of ['the retry', 'a sync']) {
+    test(`with a lost reply ends at the retry, when ${finder} meets the 401`, async () => {
+      const { a } = await world.pair();
+      world.backend.faults.set('lose-reply');
+      assert.equal(await a.account.deleteAccount(), 'unanswered');
+      world.backend.faults.clear();
+      if (finder === 'a sync') await sync(a);
+
+      assert.equal(await a.account.deleteAccount(), 'deleted');
+      assertNothingLeft(a);
+    });
+  }
+
+  test('takes no 401 for a deletion after a try offline, or in an earlier session', async () => {
+    const { a, id, login } = await world.pair();
+    cutNetwork(a);
+    assert.equal(await a.account.deleteAccount(), 'unanswered');
+    await a.signInAs(login);
+    a.phone.setOnline(false);
+    assert.equal(await a.account.deleteAccount(), 'unreachable');
+
+    a.phone.mendNetwork();
+    world.backend.faults.set('unauthorized');
+    assert.deepEqual([await a.account.deleteAccount(), a.photo(id)], ['expired', 'rice']);
   });
 
   for (const [fault, result] of Object.entries({ fail: 'unreachable', unauthorized: 'expired' })) {
