@@ -6,6 +6,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
 
 import { AccountPrompts } from '@/components/account/account-prompts';
 import { TabBar } from '@/components/ui/tab-bar';
@@ -29,6 +30,7 @@ const NO_HEADER = { headerShown: false };
 
 // `getComponent` leaves a screen's code unread until it is first opened.
 function Tabs() {
+  const erasures = useStore(useServices().erasures);
   return (
     <Tab.Navigator
       screenOptions={NO_HEADER}
@@ -36,9 +38,12 @@ function Tabs() {
       tabBar={(props) => props.state.index > 0 && <TabBar {...props} />}
     >
       <Tab.Screen name="Capture" component={CaptureScreen} />
-      <Tab.Screen name="Timeline" getComponent={() => TimelineScreen} />
-      <Tab.Screen name="Map" getComponent={() => MapScreen} />
-      <Tab.Screen name="GoTo" getComponent={() => GoToScreen} />
+      {/* Reset when an account leaves, so that none keeps its rows or a search. */}
+      <Tab.Group navigationKey={`${erasures}`}>
+        <Tab.Screen name="Timeline" getComponent={() => TimelineScreen} />
+        <Tab.Screen name="Map" getComponent={() => MapScreen} />
+        <Tab.Screen name="GoTo" getComponent={() => GoToScreen} />
+      </Tab.Group>
       <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
     </Tab.Navigator>
   );

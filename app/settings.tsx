@@ -14,12 +14,13 @@ import { useTabBarClearance } from '@/components/ui/tab-bar';
 import { TabPage } from '@/components/ui/tab-page';
 import { Text } from '@/components/ui/text';
 import { GUTTER } from '@/constants/theme';
+import { useServices } from '@/context/services-context';
 import { useAccount } from '@/hooks/use-account';
-import { version } from '@/package.json';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
   const { account } = useAccount();
+  const { version } = useServices().device;
   const navigation = useNavigation();
   const paddingBottom = useTabBarClearance();
   return (

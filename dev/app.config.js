@@ -1,6 +1,7 @@
 module.exports = {
   name: 'Bapsnap',
   slug: 'bapsnap',
+  version: require('../package.json').version,
   platforms: ['web'],
   web: { output: 'single', favicon: '../assets/favicon.png' },
   experiments: { reactCompiler: true },

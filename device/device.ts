@@ -38,4 +38,5 @@ export type Device = {
   signals: Signals;
   signInBrowser: SignInBrowser;
   system: System;
+  version: string;
 };

@@ -1,4 +1,4 @@
-export type PermissionAnswer = { granted: boolean; canAskAgain: boolean };
+type PermissionAnswer = { granted: boolean; canAskAgain: boolean };
 
 export type Permission = {
   check(): Promise<PermissionAnswer>;

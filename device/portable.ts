@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 
@@ -19,4 +20,5 @@ export const portable = {
   links,
   newId: () => randomUUID(),
   signals,
+  version: Constants.expoConfig?.version ?? '',
 } satisfies Partial<Device>;

@@ -20,7 +20,6 @@ export const NUTRIENTS = {
   sodiumMg: { unit: 'mg', max: 50_000, whole: true },
 } as const;
 export type Nutrient = keyof typeof NUTRIENTS;
-export const NUTRIENT_NAMES = Object.keys(NUTRIENTS) as Nutrient[];
 
 export type Coordinates = { lat: number; lng: number };
 

@@ -31,7 +31,16 @@ function actionFor(meals: LngLat[]): PinAction {
   };
 }
 
-export function createPins(places: LngLat[]) {
+/** Fits every place or, if the map can't show that much, those around the latest meal. */
+function firstFrame(places: LngLat[], widestView: number, latestLng: number): Bounds {
+  const all = frameFitting(boundsOf(places));
+  if (all.east - all.west <= widestView) return all;
+  return frameFitting(
+    boundsOf(places.filter(([lng]) => Math.abs(lng - latestLng) < widestView / 3)),
+  );
+}
+
+export function createPins(places: LngLat[], widestView = 360, latestLng = 0) {
   // Each zoom is clustered when it is first shown, since most never are.
   const indexes: Record<number, Supercluster> = {};
   const indexAt = (zoom: number) =>
@@ -46,7 +55,7 @@ export function createPins(places: LngLat[]) {
 
   return {
     count: places.length,
-    frame: frameFitting(boundsOf(places)),
+    frame: firstFrame(places, widestView, latestLng),
 
     within(view: Bounds, mapWidth: number): Pin[] {
       const zoom = Math.max(0, Math.min(Math.round(zoomOf(view, mapWidth)), CLOSEST_ZOOM));

@@ -19,12 +19,13 @@ export const describeCoordinates = ({ lat, lng }: Coordinates) =>
 // About 200 m. A pin nudged less than this is the same restaurant, whose name may be typed.
 const NUDGE_DEGREES = 0.002;
 
-/** The edit that puts a meal's pin on a spot. A new place drops the old one's name. */
+/** The edit that puts a meal's pin on a spot. A new place gets a new name, unless told not to. */
 export function pinnedAt(
   meal: Pick<MealDetails, 'lat' | 'lng'>,
   spot: Coordinates,
+  keepName = false,
 ): Partial<MealDetails> {
   const [before, { lat, lng }] = [placeOf(meal), onEarth(spot)];
   const nudged = before && Math.hypot(lat - before.lat, lng - before.lng) < NUDGE_DEGREES;
-  return { lat, lng, locationSource: 'manual', ...(!nudged && { placeName: null }) };
+  return { lat, lng, locationSource: 'manual', ...(!nudged && !keepName && { placeName: null }) };
 }

@@ -7,7 +7,7 @@ import {
 } from './meal';
 import { mealDetailsSchema } from './meal-schema';
 
-export const TEXT_LIMITS = {
+const TEXT_LIMITS = {
   title: TITLE_MAX_LENGTH,
   note: NOTE_MAX_LENGTH,
   placeName: PLACE_NAME_MAX_LENGTH,
@@ -16,8 +16,7 @@ export const TEXT_LIMITS = {
 export type TypedField = Nutrient | keyof typeof TEXT_LIMITS;
 export type FieldProblem =
   'tooLong' | 'notANumber' | 'negative' | 'tooBig' | 'notWhole' | 'ambiguous';
-export type Reading =
-  { value: string | number | null; problem?: never } | { problem: FieldProblem };
+type Reading = { value: string | number | null; problem?: never } | { problem: FieldProblem };
 
 export const isNutrient = (field: string): field is Nutrient => field in NUTRIENTS;
 export const isTypedField = (field: string): field is TypedField =>
@@ -40,8 +39,11 @@ function readAmount(nutrient: Nutrient, typed: string): Reading {
   const grouped = GROUPED.test(text);
   if (!grouped && !PLAIN.test(text)) return { problem: 'notANumber' };
   const value = Number(text.replaceAll(',', grouped ? '' : '.'));
-  if (mealDetailsSchema.shape[nutrient].safeParse(value).success) return { value };
-  return { problem: value > max ? 'tooBig' : 'notWhole' };
+  if (!mealDetailsSchema.shape[nutrient].safeParse(value).success) {
+    return { problem: value > max ? 'tooBig' : 'notWhole' };
+  }
+  // Calories of 1,00 are a mistyped thousand far more often than they are one.
+  return whole && !grouped && text.includes(',') ? { problem: 'ambiguous' } : { value };
 }
 
 /** The value that typed text means, or why it means none. Blank is null. */
@@ -56,8 +58,8 @@ export function readField(field: TypedField, typed: string): Reading {
 }
 
 /** Text that `readField` reads back as the same value. */
-export function writeField(field: TypedField, value: string | number | null): string {
+export function writeField(value: string | number | null): string {
   if (typeof value !== 'number') return value ?? '';
-  const useGrouping = isNutrient(field) && NUTRIENTS[field].whole;
-  return value.toLocaleString('en-US', { useGrouping, maximumFractionDigits: 20 });
+  // No thousands mark, or one backspace would turn it into a decimal one.
+  return value.toLocaleString('en-US', { useGrouping: false, maximumFractionDigits: 20 });
 }

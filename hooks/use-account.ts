@@ -11,7 +11,7 @@ export function useSyncStatus() {
   const counts = useQuery({
     queryKey: ['syncCounts'],
     queryFn: () => sync.counts(),
-    subscribed: useIsFocused(),
+    enabled: useIsFocused(),
   });
   return { ...useStore(sync.state), counts: counts.data };
 }

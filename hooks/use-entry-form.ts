@@ -16,7 +16,7 @@ const valuesOf = (entry: MealEntry) =>
   Object.fromEntries(
     Object.entries(entry).map(([name, value]) => [
       name,
-      isTypedField(name) ? writeField(name, entry[name]) : value,
+      isTypedField(name) ? writeField(entry[name]) : value,
     ]),
   ) as FormValues;
 
@@ -54,7 +54,7 @@ export function useTypedField({ control, setValue, entry }: EntryForm, name: Typ
   });
 
   // Follows changes from elsewhere, but never while focused: that would break Korean typing.
-  const current = writeField(name, entry[name]);
+  const current = writeField(entry[name]);
   const atRest = !focused && !readField(name, field.value).problem;
   useEffect(() => {
     if (atRest) setValue(name, current);

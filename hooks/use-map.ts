@@ -13,12 +13,18 @@ import { useOnline } from './use-presence';
 const PROBE_AGAIN_MS = 30_000;
 
 export function usePins(filter: MealFilter) {
-  const { queries } = useServices().stores;
+  const { device, stores } = useServices();
   return useQuery({
     queryKey: ['pins', filter],
-    queryFn: async () => ({ filter, pins: createPins(await queries.places(filter)) }),
+    queryFn: async () => {
+      const [places, latest] = await Promise.all([
+        stores.queries.places(filter),
+        stores.queries.latest(filter),
+      ]);
+      return { filter, pins: createPins(places, device.maps.widestView, latest?.lng ?? 0) };
+    },
     placeholderData: keepPreviousData,
-    subscribed: useIsFocused(),
+    enabled: useIsFocused(),
   });
 }
 

@@ -22,7 +22,7 @@ export function useMealPages(filter: MealFilter, sort: Sort) {
     getNextPageParam: (page) => page.next,
     placeholderData: keepPreviousData,
     // A list that is out of sight catches up on return, and costs the shutter nothing.
-    subscribed: useIsFocused(),
+    enabled: useIsFocused(),
   });
 }
 

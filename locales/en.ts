@@ -94,8 +94,8 @@ export const en = {
     tooLarge_other:
       '{{count}} photos are too large. The limit is {{megabytes}} MB or {{megapixels}} megapixels.',
     tooMany: 'You can add up to {{most}} photos at a time.',
-    failed_one: "Couldn't save photo",
-    failed_other: "Couldn't save {{count}} photos",
+    failed_one: "Couldn't save photo.",
+    failed_other: "Couldn't save {{count}} photos.",
   },
   timeline: {
     today: 'Today',
@@ -159,6 +159,7 @@ export const en = {
     body: 'This meal was edited on two devices, and the later edit was kept. The other one had:',
     restore: 'Restore',
     dismiss: 'Dismiss',
+    photo: 'A different photo',
     pin: 'A different location',
     none: 'none',
     yes: 'yes',
@@ -170,6 +171,7 @@ export const en = {
     set: 'Set location',
     remove: 'Remove location',
     pickHint: 'Move the map, or tap it, to put the pin on the spot.',
+    keepName: 'Keep the name “{{name}}”',
     confirm: 'Use this spot',
     useCurrent: 'Use current location',
     noFix: 'Couldn’t find where you are. Check that location is allowed in Settings.',
@@ -226,6 +228,7 @@ export const en = {
     deleteAccount: 'Delete account',
     expired: 'Sync is paused until you sign in again. Your meals are safe on this phone.',
     unreachable: 'Couldn’t reach the server, so nothing was changed. Check your connection.',
+    unanswered: 'The server didn’t answer, so it may not be done yet. Try again to finish.',
     onDeviceOnly_one: '{{count, number}} meal is on this phone only.',
     onDeviceOnly_other: '{{count, number}} meals are on this phone only.',
   },
@@ -237,6 +240,7 @@ export const en = {
     title: 'Keep every meal',
     body: 'Sign in for free to lift the limit and sync your diary across your devices.',
     againTitle: 'Sign in again to sync',
+    lastUsed: { apple: 'You last used Apple.', google: 'You last used Google.' },
     apple: 'Continue with Apple',
     google: 'Continue with Google',
     failed: 'Couldn’t sign you in. Please try again.',
@@ -250,14 +254,18 @@ export const en = {
   otherAccount: {
     title: 'That’s a different account',
     body_one:
-      'The previous account has {{count, number}} change that isn’t synced. Switching will lose it.',
+      'This phone holds {{count, number}} meal of the previous account. Switching removes it, and it is lost if it never reached the server.',
     body_other:
-      'The previous account has {{count, number}} changes that aren’t synced. Switching will lose them.',
+      'This phone holds {{count, number}} meals of the previous account. Switching removes them, and any that never reached the server are lost.',
     accept: 'Discard and switch',
   },
   signOut: {
     title: 'Sign out?',
     safe: 'Everything is synced. Your meals will leave this phone, and come back when you sign in.',
+    unconfirmed_one:
+      'Sync is paused, so the server may not have your {{count, number}} meal. It will leave this phone. Sign in first to be sure of keeping it.',
+    unconfirmed_other:
+      'Sync is paused, so the server may not have your {{count, number}} meals. They will leave this phone. Sign in first to be sure of keeping them.',
     loss_one:
       '{{count, number}} change isn’t synced and will be lost. Your meals will leave this phone.',
     loss_other:
@@ -265,6 +273,7 @@ export const en = {
   },
   deleteAccount: {
     title: 'Delete your account?',
+    signInFirst: 'Your account wasn’t deleted. Sign in again first.',
     body: 'All its meals and photos will be removed from the server and from this phone. This can’t be undone.',
   },
   sync: {

@@ -61,7 +61,7 @@ export const ko: Translation = {
     switchCamera: '카메라 전환',
     addFromLibrary: '앨범에서 추가',
     openDiary: '기록 보기',
-    resetZoom: '확대 초기화',
+    resetZoom: '배율 초기화',
     saved: '저장했어요',
     saveFailed: '사진을 저장하지 못했어요',
     denied: {
@@ -84,7 +84,7 @@ export const ko: Translation = {
     },
   },
   import: {
-    progress: '{{total}}장 중 {{current}}장째 추가 중',
+    progress: '사진 추가 중 {{current}}/{{total}}',
     photos: '사진 {{total}}장',
     partly: '{{total}}장 중 {{saved}}장을 저장했어요.',
     ...counted(
@@ -106,7 +106,7 @@ export const ko: Translation = {
     searchTooLong: '검색어는 {{max}}자까지 입력할 수 있어요.',
     sort: '정렬',
     empty: '아직 기록이 없어요. 카메라를 눌러 첫 끼를 남겨 보세요.',
-    noMatches: '찾는 기록이 없어요',
+    noMatches: '조건에 맞는 기록이 없어요',
     clearFilters: '필터 초기화',
     goToTitle: '또 먹을래',
     goToEmpty: '‘또 먹을래요’를 누른 음식이 여기에 모여요.',
@@ -140,7 +140,7 @@ export const ko: Translation = {
     saveFailedBody: '입력한 내용은 남아 있지만 아직 저장되지 않았어요. 저장 공간을 확인해 주세요.',
     leaveTitle: '저장하지 않고 나갈까요?',
     leaveBody: '글이 너무 길어서 저장하지 못했어요. 조금 줄이면 저장돼요.',
-    leave: '버리고 나가기',
+    leave: '나가기',
     gone: '삭제된 기록이에요.',
   },
   fieldError: {
@@ -154,10 +154,11 @@ export const ko: Translation = {
     unsaved: '{{field}} 항목은 저장되지 않았어요.',
   },
   conflict: {
-    badge: '두 기기에서 고친 기록',
-    body: '두 기기에서 이 기록을 고쳐서, 나중에 고친 내용을 남겼어요. 다른 쪽 내용은 이랬어요.',
+    badge: '두 기기에서 수정한 기록',
+    body: '두 기기에서 수정되어 최근 내용으로 저장했어요. 반영되지 않은 내용은 아래와 같아요.',
     restore: '되살리기',
     dismiss: '무시하기',
+    photo: '다른 사진',
     pin: '다른 위치',
     none: '없음',
     yes: '예',
@@ -169,6 +170,7 @@ export const ko: Translation = {
     set: '위치 지정',
     remove: '위치 삭제',
     pickHint: '지도를 움직이거나 눌러서 핀을 맞춰 주세요.',
+    keepName: '‘{{name}}’ 이름 유지',
     confirm: '이 위치로 지정',
     useCurrent: '현재 위치 사용',
     noFix: '현재 위치를 찾지 못했어요. 설정에서 위치 권한을 확인해 주세요.',
@@ -200,14 +202,14 @@ export const ko: Translation = {
     version: '밥스냅 버전 {{version}}',
   },
   about: {
-    privacy: '휴대폰 밖으로 나가는 정보',
+    privacy: '외부로 전송되는 정보',
     guest: '게스트의 기록과 사진은 이 휴대폰과 휴대폰 자체 백업에만 저장돼요.',
     signedIn:
       '로그인하면 다른 기기에서도 볼 수 있도록 기록, 사진, 장소, 이름, 이메일을 밥스냅 서버에 보관해요. 계정을 삭제하면 함께 지워져요.',
     places:
       '기록에 위치가 있으면 장소 이름을 찾기 위해 좌표를 밥스냅 서버로 보내요. 게스트도 마찬가지이고, 조회한 좌표는 저장하지 않아요.',
     maps: '지도는 Apple 또는 Google 지도 화면에 Mapbox 지도를 불러와 보여 주기 때문에, 보고 있는 지역이 각 회사에 전달될 수 있어요. 길찾기를 누르면 위치를 지도 앱에 넘겨요.',
-    tracking: '광고와 이용 분석은 하지 않아요.',
+    tracking: '광고가 없고, 이용 통계도 수집하지 않아요.',
     credits: '출처',
     worldNames: '지명: GeoNames(geonames.org), CC BY 4.0',
     koreanNames:
@@ -223,18 +225,23 @@ export const ko: Translation = {
     signIn: '로그인',
     signOut: '로그아웃',
     deleteAccount: '계정 삭제',
-    expired: '다시 로그인할 때까지 동기화를 멈췄어요. 기록은 이 휴대폰에 그대로 있어요.',
-    unreachable: '서버에 연결하지 못해 아무것도 바꾸지 않았어요. 인터넷 연결을 확인해 주세요.',
+    expired: '다시 로그인하면 동기화가 이어져요. 기록은 이 휴대폰에 그대로 있어요.',
+    unreachable: '서버에 연결할 수 없어 처리하지 못했어요. 인터넷 연결을 확인해 주세요.',
+    unanswered: '서버가 응답하지 않아 완료됐는지 알 수 없어요. 다시 시도해 주세요.',
     ...counted('onDeviceOnly', '기록 {{count, number}}개가 이 휴대폰에만 있어요.'),
   },
   limit: {
     title: '게스트 기록이 가득 찼어요',
-    body: '게스트는 {{limit}}개까지 기록할 수 있어요. 무료로 로그인하면 제한 없이 기록하고 다른 기기에서도 볼 수 있어요.',
+    body: '게스트는 {{limit}}개까지 기록할 수 있어요. 로그인하면 무료로 제한 없이 기록하고 다른 기기에서도 볼 수 있어요.',
   },
   signIn: {
     title: '모든 끼니를 남겨 보세요',
-    body: '무료로 로그인하면 개수 제한 없이 기록하고 여러 기기에서 함께 볼 수 있어요.',
+    body: '로그인하면 무료로 개수 제한 없이 기록하고 여러 기기에서 함께 볼 수 있어요.',
     againTitle: '다시 로그인해 주세요',
+    lastUsed: {
+      apple: '지난번에는 Apple로 로그인했어요.',
+      google: '지난번에는 Google로 로그인했어요.',
+    },
     apple: 'Apple로 계속하기',
     google: 'Google로 계속하기',
     failed: '로그인하지 못했어요. 다시 시도해 주세요.',
@@ -248,13 +255,17 @@ export const ko: Translation = {
     title: '다른 계정이에요',
     ...counted(
       'body',
-      '이전 계정에 동기화하지 못한 변경 사항이 {{count, number}}개 있어요. 계정을 바꾸면 사라져요.',
+      '이 휴대폰에 이전 계정의 기록이 {{count, number}}개 있어요. 계정을 전환하면 지워지고, 서버에 없는 기록은 되돌릴 수 없어요.',
     ),
-    accept: '버리고 계정 바꾸기',
+    accept: '삭제하고 계정 전환',
   },
   signOut: {
     title: '로그아웃할까요?',
-    safe: '모두 동기화됐어요. 기록은 이 휴대폰에서 지워지고, 다시 로그인하면 돌아와요.',
+    ...counted(
+      'unconfirmed',
+      '동기화가 멈춰 있어 기록 {{count, number}}개가 서버에 없을 수도 있어요. 로그아웃하면 이 휴대폰에서 지워지니, 먼저 다시 로그인하는 게 안전해요.',
+    ),
+    safe: '모두 동기화됐어요. 기록은 이 휴대폰에서 지워지고, 로그인하면 다시 볼 수 있어요.',
     ...counted(
       'loss',
       '동기화하지 못한 변경 사항 {{count, number}}개가 사라져요. 계정의 기록도 이 휴대폰에서 지워져요.',
@@ -262,6 +273,7 @@ export const ko: Translation = {
   },
   deleteAccount: {
     title: '계정을 삭제할까요?',
+    signInFirst: '계정을 삭제하지 못했어요. 먼저 다시 로그인해 주세요.',
     body: '계정의 모든 기록과 사진이 서버와 이 휴대폰에서 지워지고 되돌릴 수 없어요.',
   },
   sync: {

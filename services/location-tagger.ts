@@ -17,12 +17,18 @@ export function createLocationTagger({ device, stores }: Core) {
 
   const fix = () => pTimeout(locator.fix(), { milliseconds: FIX_TIMEOUT_MS });
 
-  async function locate(shot: MealEntry) {
+  /** Offers auto location, if it never has been. */
+  async function offer() {
     const { autoLocation, locationOffered } = stores.settings.state.getState();
     if (!autoLocation && !locationOffered) {
       offering.setState(true);
       await stores.settings.update({ locationOffered: true });
     }
+  }
+
+  async function locate(shot: MealEntry) {
+    await offer();
+    const { autoLocation } = stores.settings.state.getState();
     const isRecent = () => clock.now() - Date.parse(shot.createdAt) < STILL_AT_THE_TABLE_MS;
     if (!autoLocation || !isRecent() || !(await locator.permission.check()).granted) return;
     const here = await fix();
@@ -43,6 +49,7 @@ export function createLocationTagger({ device, stores }: Core) {
 
   return {
     offering,
+    offer,
     tag,
 
     /** Asks the system, and turns auto location on if it agrees. */

@@ -41,7 +41,7 @@ export function startNamingPlaces(
     }
   });
 
-  stores.events.on('written', nameAll);
+  stores.events.on('changed', nameAll);
   presence.onOnline(nameAll);
   presence.onForeground(nameAll);
   return nameAll();

@@ -8,12 +8,14 @@ const LONG_ABSENCE_MS = 5 * MINUTE_MS;
 /** Whether the user is here and the network is up, and how long the user was away. */
 export function createPresence({ signals, clock }: Pick<Device, 'signals' | 'clock'>) {
   const state = createStore(() => ({ foreground: true, online: true }));
-  let errands = 0;
+  let onErrand = false;
   let leftAt: number | null = null;
 
   signals.watchNetwork((online) => state.setState({ online }));
   signals.watchForeground((foreground) => {
-    if (!foreground && state.getState().foreground) leftAt = errands > 0 ? null : clock.now();
+    if (!foreground && state.getState().foreground) leftAt = onErrand ? null : clock.now();
+    // If Android destroyed the activity meanwhile, the errand itself never ends.
+    if (foreground && !state.getState().foreground) onErrand = false;
     state.setState({ foreground });
   });
 
@@ -36,14 +38,12 @@ export function createPresence({ signals, clock }: Pick<Device, 'signals' | 'clo
 
     /** Runs something that takes the user out of the app, such as a picker. It is no absence. */
     async errand<T>(work: () => Promise<T>): Promise<T> {
-      errands += 1;
+      onErrand = true;
       try {
         return await work();
       } finally {
-        errands -= 1;
+        onErrand = false;
       }
     },
   };
 }
-
-export type Presence = ReturnType<typeof createPresence>;

@@ -24,8 +24,10 @@ export function createServices(device: Device, viewfinder: Viewfinder) {
   const api = createApi(device.apiUrl);
   const { start: startAccount, ...accountServices } = createAccountServices(core, api);
   const diary = createStore<'opening' | 'open' | 'failed'>(() => 'opening');
+  const erasures = createStore(() => 0);
 
   accountServices.account.onErased(() => {
+    erasures.setState((count) => count + 1);
     readCache.removeQueries({ type: 'inactive' });
     return device.maps.tileCache.clear();
   });
@@ -53,6 +55,7 @@ export function createServices(device: Device, viewfinder: Viewfinder) {
     ...accountServices,
     diary: { state: diary, open },
     drafts: createDrafts(core, readCache),
+    erasures,
     i18n,
     importer: createImporter(core),
     readCache,

@@ -11,7 +11,7 @@ import type { LocationTagger } from './location-tagger';
 
 const SENSOR_TIMEOUT_MS = 10_000;
 
-export type ShotResult =
+type ShotResult =
   { outcome: 'saved'; entry: MealEntry } | { outcome: 'busy' | 'limit' | 'failed' | 'unanswered' };
 
 export function createShutter(

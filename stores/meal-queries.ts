@@ -11,9 +11,7 @@ import type { Schema } from './schema';
 
 /** The sort key of a page's last row. */
 export type PageCursor = [rank: string | number, capturedAt: string, id: string];
-export type MealPage = { entries: MealEntry[]; next: PageCursor | null };
-
-const MEALS_IN_A_DAY = 10;
+type MealPage = { entries: MealEntry[]; next: PageCursor | null };
 
 function matches({ literal, globs }: SearchTerm) {
   const contains = sql<SqlBool>`instr(searchText, ${literal}) > 0`;
@@ -73,10 +71,11 @@ export function createMealQueries(db: Database) {
       };
     },
 
-    /** The last one added. After a flight west, that isn't quite the top of the timeline. */
+    /** The last one added, whenever it was eaten. */
     async latest(filter: MealFilter): Promise<MealEntry | null> {
-      const { entries } = await this.page(filter, 'newest', MEALS_IN_A_DAY);
-      return entries.sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt))[0] ?? null;
+      const newest = filtered(db, filter).select(ENTRY_COLUMNS).orderBy('createdAt', 'desc');
+      const row = await newest.limit(1).executeTakeFirst();
+      return row ? toEntry(row) : null;
     },
 
     /** Where each matching meal was. One JSON value crosses the bridge far faster than rows do. */
@@ -92,5 +91,3 @@ export function createMealQueries(db: Database) {
     },
   };
 }
-
-export type MealQueries = ReturnType<typeof createMealQueries>;

@@ -42,5 +42,3 @@ export function createPlaceStore(db: Database, events: DiaryEvents) {
     },
   };
 }
-
-export type PlaceStore = ReturnType<typeof createPlaceStore>;

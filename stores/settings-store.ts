@@ -25,5 +25,3 @@ export function createSettingsStore(keyValues: KeyValues) {
     },
   };
 }
-
-export type SettingsStore = ReturnType<typeof createSettingsStore>;

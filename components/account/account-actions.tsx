@@ -4,13 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { ListCard, ListRow } from '@/components/ui/list-row';
 import { Spinner } from '@/components/ui/spinner';
+import { showToast } from '@/components/ui/toasts';
 import { useAction } from '@/components/ui/use-action';
-import { useAccountPrompt } from '@/context/account-prompt-context';
 import { useServices } from '@/context/services-context';
+import { useAccount } from '@/hooks/use-account';
 
 function SignOutRow() {
   const { t } = useTranslation();
   const { account } = useServices();
+  const { expired } = useAccount();
   const [unsynced, setUnsynced] = useState<number | null>(null);
   const lastSync = useAction(async () => setUnsynced(await account.unsyncedAfterLastSync()));
 
@@ -33,7 +35,11 @@ function SignOutRow() {
           danger
           icon="log-out-outline"
           title={t('signOut.title')}
-          body={unsynced > 0 ? t('signOut.loss', { count: unsynced }) : t('signOut.safe')}
+          body={
+            unsynced > 0
+              ? t(expired ? 'signOut.unconfirmed' : 'signOut.loss', { count: unsynced })
+              : t('signOut.safe')
+          }
           action={t('account.signOut')}
           onConfirm={() => signOut(unsynced)}
           onClose={() => setUnsynced(null)}
@@ -46,13 +52,12 @@ function SignOutRow() {
 function DeleteAccountRow() {
   const { t } = useTranslation();
   const { account } = useServices();
-  const { show } = useAccountPrompt();
-  const [step, setStep] = useState<'asking' | 'unreachable' | null>(null);
+  const [step, setStep] = useState<'asking' | 'unreachable' | 'unanswered' | null>(null);
 
   async function deleteAccount() {
     const outcome = await account.deleteAccount();
-    setStep(outcome === 'unreachable' ? outcome : null);
-    if (outcome === 'expired') show({ kind: 'signIn' });
+    setStep(outcome === 'deleted' || outcome === 'expired' ? null : outcome);
+    if (outcome === 'expired') showToast('error', t('deleteAccount.signInFirst'));
   }
 
   return (
@@ -70,7 +75,7 @@ function DeleteAccountRow() {
           title={t('deleteAccount.title')}
           body={t('deleteAccount.body')}
           action={t('account.deleteAccount')}
-          error={step === 'unreachable' && t('account.unreachable')}
+          error={step !== 'asking' && t(`account.${step}`)}
           onConfirm={deleteAccount}
           onClose={() => setStep(null)}
         />

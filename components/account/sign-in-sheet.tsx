@@ -13,19 +13,19 @@ import { useAfterSignIn } from './use-after-sign-in';
 export function SignInSheet({ onClose }: { onClose(): void }) {
   const { t } = useTranslation();
   const { account } = useServices();
-  const { expired } = useAccount();
+  const { account: previous, expired } = useAccount();
   const afterSignIn = useAfterSignIn();
   const signIn = useAction(async (provider: Provider) =>
     afterSignIn(await account.signIn(provider)),
   );
   const title = t(expired ? 'signIn.againTitle' : 'signIn.title');
+  const body =
+    expired && previous
+      ? `${t('account.expired')} ${t(`signIn.lastUsed.${previous.provider}`)}`
+      : t('signIn.body');
   return (
     <Sheet label={title} onClose={onClose}>
-      <Message
-        icon="cloud-outline"
-        title={title}
-        body={t(expired ? 'account.expired' : 'signIn.body')}
-      >
+      <Message icon="cloud-outline" title={title} body={body}>
         {PROVIDERS.map((provider) => (
           <Button
             key={provider}

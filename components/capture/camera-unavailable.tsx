@@ -8,6 +8,7 @@ import type { CameraFault } from '@/services/viewfinder';
 
 import type { CameraScreenProps } from './camera-controls';
 import { ImportProgress } from './import-progress';
+import { LocationOffer } from './location-offer';
 
 type Props = CameraScreenProps & { trouble: CameraFault | 'denied' };
 
@@ -33,6 +34,7 @@ export function CameraUnavailable({ trouble, library, onOpenDiary }: Props) {
         onPress={library.pick}
       />
       <ImportProgress />
+      <LocationOffer />
       <Button label={t('capture.openDiary')} kind="plain" onPress={onOpenDiary} />
     </MessagePage>
   );

@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '@/components/ui/toasts';
 import { useAction } from '@/components/ui/use-action';
 import { useAccountPrompt } from '@/context/account-prompt-context';
 import { useServices } from '@/context/services-context';
 import type { ImportReport } from '@/services/importer';
+import { tryAgainLater } from '@/services/try-again-later';
 
 import { showRefusals } from './show-refusals';
 import { useSavedToast } from './use-saved-toast';
@@ -13,7 +13,7 @@ import { useSavedToast } from './use-saved-toast';
 /** Adds photos from the library, and tells the user what became of each. */
 export function useLibraryImport() {
   const { t } = useTranslation();
-  const { importer } = useServices();
+  const { importer, tagger } = useServices();
   const { show } = useAccountPrompt();
   const showSaved = useSavedToast();
 
@@ -26,6 +26,7 @@ export function useLibraryImport() {
     }
     if (refused.length > 0) showRefusals(t, report);
     else showSaved(saved);
+    if (saved.length > 0) await tagger.offer().catch(tryAgainLater);
   }, t('capture.saveFailed'));
 
   useEffect(() => run(importer.resumeInterrupted()), [importer, run]);

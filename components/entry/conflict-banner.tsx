@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
@@ -20,18 +21,23 @@ export function ConflictBanner({ entry }: { entry: MealEntry }) {
   const formats = useFormats();
   const today = useToday();
   const lost = useLostValues(entry.id);
-  const settle = useAction((choice: 'restore' | 'dismiss') => conflicts[choice](entry.id));
+  const settle = useAction((choice: 'restore' | 'dismiss') => {
+    // A focused field would keep its old text, and write it back over the restored one.
+    Keyboard.dismiss();
+    return conflicts[choice](entry.id);
+  });
   const other = { ...entry, ...lost };
 
   function describe(field: string): string[] {
     if (isTypedField(field))
-      return [`${fieldLabel(t, field)}: ${writeField(field, other[field]) || t('conflict.none')}`];
+      return [`${fieldLabel(t, field)}: ${writeField(other[field]) || t('conflict.none')}`];
     const descriptions: Record<string, string> = {
       mealType: `${t('entry.mealType')}: ${t(`mealType.${other.mealType}`)}`,
       capturedAt: `${t('entry.dateTime')}: ${formats.dayAndTime(other, today)}`,
       rating: `${t('entry.rating')}: ${other.rating ?? t('conflict.none')}`,
       wouldEatAgain: `${t('meal.wouldEatAgain')}: ${t(other.wouldEatAgain ? 'conflict.yes' : 'conflict.no')}`,
       lat: t('conflict.pin'),
+      photo: t('conflict.photo'),
     };
     return descriptions[field] ? [descriptions[field]] : [];
   }

@@ -21,14 +21,15 @@ export function SaveGuard({ form: { control, entry } }: { form: EntryForm }) {
   const { run: save, busy } = useAction(drafts.save, t('entry.saveFailed'));
   const { errors } = useFormState({ control });
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
-  const { id } = entry;
+  const { id, lat } = entry;
+  const tooLong = errors.title ?? errors.note ?? (lat !== null && errors.placeName);
 
   useEffect(() => () => save(id), [save, id]);
   // The banner may be scrolled out of sight.
   useEffect(() => {
     if (saveFailed) showToast('error', t('entry.saveFailed'));
   }, [saveFailed, t]);
-  usePreventRemove(Boolean(errors.title ?? errors.note), ({ data: { action } }) =>
+  usePreventRemove(Boolean(tooLong), ({ data: { action } }) =>
     // Deleting the meal leaves this way, and has asked already.
     action.type === 'POP_TO_TOP' ? navigation.dispatch(action) : setLeaving(action),
   );

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
-import { ListCard, ListRow } from '@/components/ui/list-row';
+import { ListCard } from '@/components/ui/list-row';
 import { Tap } from '@/components/ui/tap';
-import { Toggle } from '@/components/ui/toggle';
+import { SwitchRow } from '@/components/ui/switch-row';
 import { TOUCH_TARGET } from '@/constants/theme';
 import { useServices } from '@/context/services-context';
 import { RATINGS } from '@/domain/meal';
@@ -40,12 +40,10 @@ export function VerdictCard({ form }: { form: EntryForm }) {
           );
         })}
       </View>
-      <ListRow
-        role="switch"
-        aria-checked={again}
+      <SwitchRow
+        on={again}
         icon="repeat"
         label={t('meal.wouldEatAgain')}
-        end={<Toggle on={again} />}
         onPress={() => setAgain(!again)}
       />
     </ListCard>

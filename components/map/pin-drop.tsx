@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
+import { SwitchRow } from '@/components/ui/switch-row';
 import { useAction } from '@/components/ui/use-action';
 import { GUTTER } from '@/constants/theme';
 import { useServices } from '@/context/services-context';
@@ -24,9 +25,12 @@ export function PinDrop({ entry, start }: { entry: MealEntry; start: Coordinates
   const hasMap = useHasMap();
   const [frame, setFrame] = useState(start ? frameAround(start) : WORLD);
   const [view, setView] = useState({ bounds: frame, centre: start });
+  // Only a location set by hand can have a typed name, and that must not go unasked.
+  const ownName = entry.locationSource === 'manual' ? entry.placeName : null;
+  const [keepName, setKeepName] = useState(true);
 
   function drop(spot: Coordinates) {
-    drafts.stage(entry.id, pinnedAt(entry, spot));
+    drafts.stage(entry.id, pinnedAt(entry, spot, ownName !== null && keepName));
     navigation.goBack();
   }
 
@@ -54,6 +58,13 @@ export function PinDrop({ entry, start }: { entry: MealEntry; start: Coordinates
         ) : (
           <Banner icon="map-outline" text={t('map.unavailable')} />
         )}
+        {ownName ? (
+          <SwitchRow
+            on={keepName}
+            label={t('place.keepName', { name: ownName })}
+            onPress={() => setKeepName(!keepName)}
+          />
+        ) : null}
         <Button
           kind="soft"
           icon="locate"

@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { ErrorText } from '@/components/ui/error-text';
-import { ListRow } from '@/components/ui/list-row';
-import { Toggle } from '@/components/ui/toggle';
+import { SwitchRow } from '@/components/ui/switch-row';
 import { useAction } from '@/components/ui/use-action';
 import { useServices, useSetting } from '@/context/services-context';
 import { useLocationPermission } from '@/hooks/use-location-permission';
@@ -22,12 +21,10 @@ export function AutoLocationRow() {
   );
   return (
     <>
-      <ListRow
-        role="switch"
-        aria-checked={on}
+      <SwitchRow
+        on={on}
         icon="location-outline"
         label={t('settings.autoLocation')}
-        end={<Toggle on={on} />}
         onPress={() => toggle.run()}
       />
       {(on || refused) && allowed === false && (

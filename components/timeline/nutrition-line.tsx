@@ -3,13 +3,19 @@ import { StyleSheet } from 'react-native';
 
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
-import { NUTRIENT_NAMES, type MealEntry, type Nutrient } from '@/domain/meal';
+import { useTheme } from '@/context/theme-context';
+import type { MealEntry, Nutrient } from '@/domain/meal';
 import { useFormats } from '@/hooks/use-formats';
 import { NO_BREAK_SPACE } from '@/locales/formats';
+
+// Korean always lists the three as 탄단지.
+const MACROS = { en: ['proteinG', 'carbsG', 'fatG'], ko: ['carbsG', 'proteinG', 'fatG'] } as const;
+const OTHERS = ['fiberG', 'sugarG', 'sodiumMg'] as const;
 
 /** Whatever nutrition is set, and nothing for the rest. */
 export function NutritionLine({ entry }: { entry: MealEntry }) {
   const { t } = useTranslation();
+  const { language } = useTheme();
   const formats = useFormats();
 
   function describe(nutrient: Nutrient) {
@@ -18,7 +24,8 @@ export function NutritionLine({ entry }: { entry: MealEntry }) {
       ? ''
       : t(`nutrientAtAGlance.${nutrient}`, { amount: formats.number(amount) });
   }
-  const [calories, ...others] = NUTRIENT_NAMES.map(describe);
+  const calories = describe('calories');
+  const others = [...MACROS[language], ...OTHERS].map(describe);
   // Lines break between amounts, never inside one.
   const details = others
     .filter(Boolean)

@@ -6,9 +6,14 @@ import { Card, Fill } from './layout';
 import { Tap, type TapProps } from './tap';
 import { Text } from './text';
 
-type Props = TapProps & { label: string; icon?: IconName; danger?: boolean; end?: ReactNode };
+export type ListRowProps = TapProps & {
+  label: string;
+  icon?: IconName;
+  danger?: boolean;
+  end?: ReactNode;
+};
 
-export function ListRow({ label, icon, danger, end, ...props }: Props) {
+export function ListRow({ label, icon, danger, end, ...props }: ListRowProps) {
   const color = danger ? 'coral' : 'ink';
   return (
     <Tap aria-label={label} {...props} style={styles.row}>

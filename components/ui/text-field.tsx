@@ -6,7 +6,7 @@ import { useTheme } from '@/context/theme-context';
 import { Text, useTypography, type Typography } from './text';
 
 // `maxLength` is left out: it cuts a Korean syllable that is still being typed.
-export type TextFieldProps = Omit<TextInputProps, 'maxLength'> & Typography & { label: string };
+type TextFieldProps = Omit<TextInputProps, 'maxLength'> & Typography & { label: string };
 
 export function TextField({ label, variant, color, strong, style, ...props }: TextFieldProps) {
   const { colors, scheme } = useTheme();

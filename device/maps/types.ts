@@ -31,6 +31,8 @@ export type MapSurfaceProps = {
 export type Maps = {
   /** The renderer. Null if this build lacks a key that it needs. */
   Surface: ComponentType<MapSurfaceProps> | null;
+  /** The most degrees of longitude that the renderer can show at once. */
+  widestView: number;
   mapbox: MapboxAccess | null;
   tileCache: { prune(): Promise<void>; clear(): Promise<void> };
 };

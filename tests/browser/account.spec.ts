@@ -44,6 +44,7 @@ test('signing out counts what would be lost, and then leaves nothing of the acco
   await signedInWithMeal(app, 'Pho');
   await context.setOffline(true);
   await retitle(app, 'Beef pho');
+  await app.field('Search meals').fill('beef');
   await app.goTo('Settings');
   await app.press('Sign out');
   await expect(app.sheet).toContainText('1 change isn’t synced and will be lost.');
@@ -72,7 +73,7 @@ test('a 401 asks for a sign-in, but not over the camera, and another account get
   await app.press('Open diary');
   await expect(app.heading('Sign in again to sync')).toBeVisible();
   await app.chooseLogin('two@example.test');
-  await expect(app.sheet).toContainText('2 changes that aren’t synced');
+  await expect(app.sheet).toContainText('3 meals of the previous account');
   await app.confirm('Discard and switch');
   await app.sync();
   await app.expectPhotos(0);
@@ -123,4 +124,39 @@ test('deleting the account changes nothing while the server is down, and everyth
   await expect(app.text('0 of 50 entries used')).toBeVisible();
   await app.expectPhotos(0);
   expect(await backend.photoKeys(userId)).toEqual([]);
+});
+
+test('Settings offers a declined upload later, and shows its failure, progress and time', async ({
+  app,
+  backend,
+}) => {
+  await app.open({ sample: 4 });
+  await app.signIn();
+  await app.confirm('Not now');
+  await expect(app.text(/^Last synced .*\d:\d\d/)).toBeVisible();
+  await expect(app.text(/^Bapsnap version \d/)).toBeVisible();
+
+  backend.faults.set('fail');
+  await app.press('Upload');
+  await expect(app.text('4 changes pending')).toBeVisible();
+  await expect(app.text('The last sync didn’t finish')).toBeVisible();
+  backend.faults.set({ delayMs: 700 });
+  await expect(app.text(/^Sending \d of 4/)).toBeVisible();
+  await expect(app.text('Up to date')).toBeVisible();
+});
+
+test('an open entry says so when another phone deletes it', async ({ app, secondPhone }) => {
+  await signedInWithMeal(app, 'Pho');
+  await secondPhone.open();
+  await secondPhone.signIn();
+  for (const phone of [app, secondPhone]) {
+    await phone.goTo('Timeline');
+    await phone.rows.click();
+  }
+  await secondPhone.press('Delete');
+  await secondPhone.confirm('Delete');
+  await secondPhone.sync();
+  await app.setForeground(false);
+  await app.setForeground(true);
+  await expect(app.text('This meal has been deleted.')).toBeVisible();
 });

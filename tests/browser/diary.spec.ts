@@ -20,6 +20,8 @@ test('search and Go-to narrow the diary, and say when nothing is left', async ({
   await expect(app.heading('No matches')).toBeVisible();
   await app.press('Clear filters');
   await expect(app.rows).toHaveCount(3);
+  await app.chip('Would eat again').click();
+  await app.expectRows('CAFÉ', 'Stew');
 
   await app.goTo('Go-to');
   await app.expectRows('Stew', 'CAFÉ');

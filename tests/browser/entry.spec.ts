@@ -40,7 +40,7 @@ test('autosave leaves a focused field and its half-typed syllable alone', async 
   await page.waitForTimeout(800);
   await expect(app.field('Sodium')).toHaveValue(' １２００ ');
   await app.field('Sodium').blur();
-  await expect(app.field('Sodium')).toHaveValue('1,200');
+  await expect(app.field('Sodium')).toHaveValue('1200');
 });
 
 test('a field that was left keeps its value through the autosave', async ({ app, page }) => {

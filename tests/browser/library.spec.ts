@@ -18,6 +18,7 @@ for (const [name, source, stored] of CASES) {
     await app.open();
     await app.pick(await makePhoto(source));
     await expect(app.toast).toContainText('Saved');
+    await expect(app.text('Remember where you ate?')).toBeVisible();
     const [file] = await app.storedFiles('photos');
     expect(await inspect(await app.readFile(`photos/${file}`))).toEqual({
       ...stored,

@@ -16,6 +16,19 @@ test('the first frame holds every meal, however far apart', () => {
   expect(pins.within(pins.frame, WIDTH)).toHaveLength(3);
 });
 
+test('a map that cannot show both sides of the Pacific opens around the latest meal', () => {
+  const [losAngeles, portland] = [
+    [-118.2, 34],
+    [-122.7, 45.5],
+  ];
+  const { frame } = createPins([HOME, losAngeles, portland], 60, losAngeles[0]);
+  expect([HOME, losAngeles, portland].map((place) => holds(frame, place))).toEqual([
+    false,
+    true,
+    true,
+  ]);
+});
+
 test('a cluster zooms until it splits, and meals at one spot open as a list', () => {
   const cafe = [127.0579, 37.5446];
   const pins = createPins([HOME, HOME, [HOME[0] + 0.0001, HOME[1]], cafe]);

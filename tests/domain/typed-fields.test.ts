@@ -34,6 +34,8 @@ test.each([
   ['sodiumMg', '1.200', 'ambiguous'],
   ['sodiumMg', '50001', 'tooBig'],
   ['calories', '1.000', 'ambiguous'],
+  ['calories', '1,00', 'ambiguous'],
+  ['calories', '1,0000', 'ambiguous'],
   ['calories', '10,001', 'tooBig'],
   ['calories', '12,5', 'notWhole'],
   ['calories', '9'.repeat(400), 'tooBig'],
@@ -46,6 +48,10 @@ test.each([
   expect(readField(field, typed)).toEqual({ problem });
 });
 
+test('a backspace on a stored thousand makes a hundred', () => {
+  expect(readField('calories', writeField(1000).slice(0, -1))).toEqual({ value: 100 });
+});
+
 test('a stored number reads back as itself', () => {
   const stored = fc.oneof(
     fc.tuple(fc.constant('sodiumMg'), fc.nat(50_000)),
@@ -55,6 +61,6 @@ test('a stored number reads back as itself', () => {
     ),
   );
   const readsBack = ([field, value]) =>
-    expect(readField(field, writeField(field, value))).toEqual({ value });
+    expect(readField(field, writeField(value))).toEqual({ value });
   fc.assert(fc.property(stored, readsBack), { seed: 2, numRuns: 500 });
 });

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import Sqlite from 'better-sqlite3';
 import path from 'node:path';
 import { Linking } from 'react-native';
 
@@ -6,7 +7,7 @@ import { readBuildSettings } from '@/device/build-settings';
 import { createMaps } from '@/device/maps';
 import { DAY_MS } from '@/domain/local-time';
 
-import { caches, filesUnder, IOS, phone, writeFile } from './native/phone';
+import { caches, documents, filesUnder, IOS, phone, writeFile } from './native/phone';
 import { picture } from './native/pictures';
 import {
   device,
@@ -127,7 +128,7 @@ describe('with a located meal', () => {
   });
 });
 
-test('a launch prunes tiles past 30 days and error bodies, and clearing takes the rest', async () => {
+test('a launch prunes tiles past 30 days and error bodies, and signing out takes the rest', async () => {
   const tile = await picture({ width: 8, height: 8, format: 'png' });
   const cache = (name, bytes, days) =>
     writeFile(caches('map-tiles', 'style', '3', name), bytes, Date.now() - days * DAY_MS);
@@ -138,7 +139,11 @@ test('a launch prunes tiles past 30 days and error bodies, and clearing takes th
   await launch();
   expect(filesUnder(caches('map-tiles'))).toEqual(['style/3/6/1']);
 
-  await device.maps.tileCache.clear();
-  await device.maps.tileCache.clear();
+  new Sqlite(documents('SQLite', 'diary.db'))
+    .exec(`insert into account (userId, provider, signedInAt) values ('one', 'apple', '2026')`)
+    .close();
+  await launch();
+  for (const name of ['Open diary', 'Not now', 'Settings', 'Sign out', 'Sign out']) await tap(name);
   expect(filesUnder(caches())).toEqual([]);
+  await expect(device.maps.tileCache.clear()).resolves.toBeUndefined();
 });

@@ -70,6 +70,22 @@ test('an entry takes details and a new time, and every screen opens', async () =
   expect(screen.getByRole('button', { name: 'Continue with Apple' })).toBeOnTheScreen();
 });
 
+test('an edit that cannot be saved says so, and is kept for Retry even after leaving', async () => {
+  await tap('Take photo');
+  await tap(/Saved/);
+  phone.databaseFull = true;
+  fireEvent.changeText(screen.getByLabelText('Note'), 'salty');
+  await tap('Back');
+  expect(screen.getByText('Couldn’t save your changes')).toBeOnTheScreen();
+
+  await openFirstMeal();
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('salty');
+  phone.databaseFull = false;
+  await tap('Retry');
+  expect(storedMeals()).toMatchObject([{ note: 'salty' }]);
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+});
+
 test('counts read right in both languages with no Intl.PluralRules', async () => {
   expect(Intl.PluralRules).toBeUndefined();
   await pick({});

@@ -3,8 +3,8 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
-import { caches, documents, filesUnder, phone, writeFile, writeTemporary } from './native/phone';
-import { inspect, picture } from './native/pictures';
+import { caches, documents, filesUnder, phone, writeFile } from './native/phone';
+import { inspect } from './native/pictures';
 import {
   device,
   finishPhotos,

@@ -85,3 +85,16 @@ test('a meal has its old photo or its new one, wherever a kill meets the replace
   }
   expect([...outcomes]).toEqual(['rice', 'noodles']);
 });
+
+test('a replacement that Android interrupted still replaces, and adds no meal', async () => {
+  const { phone, core, addMeal, importer } = launchApp();
+  const { id } = await addMeal();
+  core.device.photoPicker.fromLibrary = () => new Promise(() => {});
+  void importer.replacePhoto(id, 'library');
+  phone.pick(sketch('noodles'));
+  await importer.resumeInterrupted();
+  const subjects = storedMeals(phone).map(
+    (meal) => readSketch(phone.files.get(meal.photoLocalUri)).subject,
+  );
+  expect(subjects).toEqual(['noodles']);
+});

@@ -19,3 +19,16 @@ test.each([
     expect(listener).toHaveBeenCalledTimes(returns);
   },
 );
+
+test('a pick that never answers excuses only the absence that it caused', () => {
+  const { phone, core } = launchApp();
+  const listener = jest.fn();
+  core.presence.onReturnFromLongAbsence(listener);
+  void core.presence.errand(() => new Promise(() => {}));
+  for (const returns of [0, 1]) {
+    phone.setForeground(false);
+    phone.now += 900_000;
+    phone.setForeground(true);
+    expect(listener).toHaveBeenCalledTimes(returns);
+  }
+});

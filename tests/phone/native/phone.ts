@@ -16,6 +16,7 @@ export function unboxPhone() {
     disk,
     container: path.join(disk, randomUUID()),
     diskFull: false,
+    databaseFull: false,
     timeZone: 'Asia/Seoul',
     language: 'en',
     online: true,

@@ -2,7 +2,7 @@ import Sqlite from 'better-sqlite3';
 import fs from 'node:fs';
 import path from 'node:path';
 
-import { documents, IOS } from './phone';
+import { documents, IOS, phone } from './phone';
 
 const connections = new Set();
 const cursors = new Set();
@@ -46,6 +46,7 @@ class NativeStatement {
     return value;
   }
   async runAsync(_database, parameters) {
+    if (phone.databaseFull && !this.prepared.readonly) throw new Error('database or disk is full');
     this.parameters = Object.values(parameters).map(bound);
     return { firstRowValues: this.step() ?? [] };
   }

@@ -5,8 +5,14 @@ import { RADIUS } from '@/constants/theme';
 import { themedStyles } from '@/context/theme-context';
 import { useReducedMotion } from '@/hooks/use-reduced-motion';
 
-/** The picture of a switch. The whole row around it is the control. */
-export function Toggle({ on }: { on: boolean }) {
+import { ListRow, type ListRowProps } from './list-row';
+
+/** The whole row is the control, and the switch is its picture. */
+export function SwitchRow({ on, ...row }: ListRowProps & { on: boolean }) {
+  return <ListRow {...row} role="switch" aria-checked={on} end={<Toggle on={on} />} />;
+}
+
+function Toggle({ on }: { on: boolean }) {
   const styles = useStyles();
   const transitionDuration = useReducedMotion() ? 0 : 150;
   return (
