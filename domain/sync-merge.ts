@@ -48,6 +48,14 @@ export function missingFrom(meal: MealDetails, values: LostValues): LostValues |
   return Object.keys(missing).length > 0 ? missing : null;
 }
 
+/** With nothing shared, the two are copies of one meal, as after a phone is restored. */
+const wasEdited = (
+  { createdAt, updatedAt }: MealVersion,
+  other: MealVersion,
+  base?: MealVersion,
+) =>
+  base ? updatedAt !== base.updatedAt : updatedAt !== createdAt && updatedAt !== other.updatedAt;
+
 /**
  * Settles this phone's version with the server's: the later stamp wins, and the server's wins a
  * tie. `shared` is the last version that both agreed on, then each that was sent with no answer.
@@ -57,7 +65,7 @@ export function merge(
   mine: MealVersion,
   theirs: WireEntry,
   shared: MealVersion[],
-): { merged: MealVersion; lost: LostValues | null } | null {
+): { merged: MealVersion; lost: LostValues | null; myPhotoLost: boolean } | null {
   if (shared[0] && theirs.updatedAt < shared[0].updatedAt) return null;
 
   // The server's version may build on any shared one, so a value from any of them is not its own.
@@ -75,6 +83,15 @@ export function merge(
       merged.updatedAt = stampAfter(theirs.updatedAt, 0);
     }
   }
-  const loserWasEdited = loser.version.updatedAt !== shared[0]?.updatedAt;
-  return { merged, lost: loserWasEdited ? missingFrom(merged, editsOf(loser)) : null };
+
+  const loserWasEdited = wasEdited(loser.version, winner.version, shared[0]);
+  // After a push with no answer, nobody can tell if the winner removed the fix or never saw it.
+  const fixInDoubt =
+    shared[0]?.lat === null && mine.locationSource === 'auto' && merged.lat === null;
+  const lost = { ...(loserWasEdited && editsOf(loser)), ...(fixInDoubt && placeOf(mine)) };
+  const myPhotoLost =
+    loserWasEdited &&
+    merged.photoRemoteKey !== mine.photoRemoteKey &&
+    changedField(phone, 'photoRemoteKey');
+  return { merged, lost: missingFrom(merged, lost), myPhotoLost };
 }

@@ -38,10 +38,17 @@ export const ENTRY_COLUMNS = [
 
 type EntryRow = Pick<Selectable<Schema['meals']>, (typeof ENTRY_COLUMNS)[number]>;
 
-export const toEntry = (row: EntryRow): MealEntry => ({
+/** SQLite has no booleans. */
+export const toFlag = (value: boolean) => (value ? 1 : 0);
+
+export const withBooleans = <Row extends { wouldEatAgain: 0 | 1 }>(
+  row: Row,
+): Omit<Row, 'wouldEatAgain'> & { wouldEatAgain: boolean } => ({
   ...row,
   wouldEatAgain: row.wouldEatAgain === 1,
 });
+
+export const toEntry: (row: EntryRow) => MealEntry = withBooleans;
 
 export const liveMeals = (db: Database) => db.selectFrom('meals').where('deletedAt', 'is', null);
 

@@ -11,6 +11,7 @@ import {
   type MealPhoto,
 } from '@/domain/meal';
 import type { MealDetails } from '@/domain/meal-schema';
+import { mealPhoto } from '@/domain/photo';
 import { searchTextOf } from '@/domain/search';
 
 import type { Database } from './database';
@@ -21,11 +22,12 @@ import {
   liveMeals,
   nextRevision,
   toEntry,
+  toFlag,
   updateLiveMeal,
 } from './meal-rows';
 import type { Schema } from './schema';
 
-export type NewMeal = {
+type NewMeal = {
   photo: MealPhoto;
   moment: Moment;
   /** The photo's own place, or `here` if a fix from this phone may follow. */
@@ -33,6 +35,7 @@ export type NewMeal = {
 };
 
 type Columns = Updateable<Schema['meals']>;
+type Change = (entry: MealEntry, trx: Database) => Columns | null | Promise<Columns | null>;
 
 const guestMeals = (db: Database) => liveMeals(db).where('ownerId', 'is', null);
 
@@ -57,7 +60,7 @@ function editedColumns(entry: MealEntry, edit: Partial<MealDetails>): Columns | 
   const { wouldEatAgain, ...changes }: Partial<MealDetails> = Object.fromEntries(differing);
   const edited = { ...entry, ...changes };
   const columns: Columns = { ...changes, searchText: searchTextOf(edited) };
-  if (wouldEatAgain !== undefined) columns.wouldEatAgain = wouldEatAgain ? 1 : 0;
+  if (wouldEatAgain !== undefined) columns.wouldEatAgain = toFlag(wouldEatAgain);
   if ('lat' in changes || 'lng' in changes) {
     columns.awaiting = edited.lat !== null && edited.placeName === null ? 'name' : null;
   } else if ('placeName' in changes) {
@@ -75,10 +78,10 @@ export function createMealStore(
   { clock, newId }: Pick<Device, 'clock' | 'newId'>,
 ) {
   /** Stamps and writes a change. Gives the meal as it now stands, or null if it is gone. */
-  async function change(id: string, columnsFor: (entry: MealEntry) => Columns | null) {
+  async function change(id: string, columnsFor: Change) {
     const { entry, written } = await db.transaction().execute(async (trx) => {
       const before = await findMeal(trx, id);
-      const columns = before && columnsFor(before);
+      const columns = before && (await columnsFor(before, trx));
       if (!columns) return { entry: before, written: false };
       const updatedAt = stampAfter(before.updatedAt, clock.now());
       const row = await updateLiveMeal(trx, id)
@@ -116,7 +119,7 @@ export function createMealStore(
         id: newId(),
         ownerId: signedInUser(db),
         mealType: mealTypeAt(wallClock(moment).getUTCHours()),
-        wouldEatAgain: 0,
+        wouldEatAgain: toFlag(false),
         searchText: '',
         createdAt: now,
         updatedAt: now,
@@ -140,6 +143,15 @@ export function createMealStore(
 
     replacePhoto: (id: string, photo: MealPhoto) =>
       change(id, () => ({ ...photo, photoRemoteKey: null })),
+
+    /** Puts back the photo that lost a clash, if the meal still keeps one. */
+    restorePhoto: (id: string) =>
+      change(id, async (_entry, trx) => {
+        const meal = liveMeals(trx).select('lostPhotoId').where('id', '=', id);
+        const { lostPhotoId } = await meal.executeTakeFirstOrThrow();
+        if (!lostPhotoId) return null;
+        return { ...mealPhoto(lostPhotoId, 'ready'), photoRemoteKey: null, lostPhotoId: null };
+      }),
 
     /** A guest's meal goes at once. An account's stays, hidden, until the server has heard. */
     async remove(id: string): Promise<void> {

@@ -24,6 +24,8 @@ type MealsTable = Omit<MealEntry, 'wouldEatAgain' | 'syncState'> &
     syncFailure: 'send' | 'fetch' | null;
     /** JSON of the values that lost a clash between devices. */
     lostValues: string | null;
+    /** This phone's own photo that lost a clash. Its files stay for as long as this names it. */
+    lostPhotoId: string | null;
   };
 
 export type Schema = {
@@ -40,6 +42,8 @@ export type Schema = {
   erasures: { id: Generated<number> };
   /** Confirmed deletes, so that a server restored from a backup can't bring a meal back. */
   tombstones: Tombstone;
+  /** JSON of the server's changes whose ID a guest meal holds, until that meal is gone. */
+  heldBack: { id: string; change: string };
   /** The earlier versions of a pending meal that the server may hold. Triggers keep it. */
   sharedVersions: Omit<MealVersion, 'wouldEatAgain'> & { wouldEatAgain: 0 | 1 };
 };

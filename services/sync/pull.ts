@@ -4,6 +4,7 @@ import type { Link } from './link';
 
 /** Takes in every change after the cursor, which moves only once a page's rows are committed. */
 export async function pull({ stores: { inbox, position }, api, userId, giveWay }: Link) {
+  await inbox.receiveHeldBack(userId);
   let since = await position.cursor(userId);
   for (let hasMore = true; hasMore;) {
     const page = await api.pull(since, await position.checkpoint());

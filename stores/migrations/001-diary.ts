@@ -4,6 +4,9 @@ const ORDER_TAIL = 'capturedAt, id, mealType, wouldEatAgain';
 const SHARED_COLUMNS = `id, photoRemoteKey, capturedAt, utcOffsetMin, mealType, title, note, rating,
   wouldEatAgain, calories, proteinG, carbsG, fatG, fiberG, sugarG, sodiumMg, lat, lng, placeName,
   locationSource, createdAt, updatedAt`;
+const RELEASE_OLD_PHOTOS = `insert into loosePhotos
+  select old.photoId union all select old.lostPhotoId where old.lostPhotoId is not null
+  on conflict do nothing`;
 
 export const diary = [
   `create table meals (
@@ -42,9 +45,10 @@ export const diary = [
     serverVersion integer not null default 0,
     syncFailure text,
     lostValues text,
+    lostPhotoId text,
     syncState text as (case
       when ownerId is null then 'local'
-      when lostValues is not null then 'conflict'
+      when lostValues is not null or lostPhotoId is not null then 'conflict'
       when revision > syncedRevision then 'pending'
       else 'synced' end),
     localDay text as (date(capturedAt, utcOffsetMin || ' minutes')) stored,
@@ -71,13 +75,14 @@ export const diary = [
   `create trigger claimPhoto after insert on meals begin
     delete from loosePhotos where photoId = new.photoId;
   end`,
-  `create trigger swapPhoto after update of photoId, deletedAt on meals
-  when new.photoId != old.photoId or new.deletedAt is not null begin
-    insert into loosePhotos values (old.photoId) on conflict do nothing;
-    delete from loosePhotos where photoId = new.photoId and new.deletedAt is null;
+  `create trigger swapPhoto after update of photoId, lostPhotoId, deletedAt on meals
+  when new.photoId != old.photoId or new.lostPhotoId is not old.lostPhotoId
+    or new.deletedAt is not null begin
+    ${RELEASE_OLD_PHOTOS};
+    delete from loosePhotos where photoId in (new.photoId, new.lostPhotoId) and new.deletedAt is null;
   end`,
   `create trigger releasePhoto after delete on meals begin
-    insert into loosePhotos values (old.photoId) on conflict do nothing;
+    ${RELEASE_OLD_PHOTOS};
   end`,
 
   `create table account (
@@ -91,6 +96,7 @@ export const diary = [
   ) strict`,
   `create table erasures (id integer primary key) strict`,
   `create table tombstones (id text primary key, deletedAt text not null) strict, without rowid`,
+  `create table heldBack (id text primary key, change text not null) strict`,
 
   `create table sharedVersions as select ${SHARED_COLUMNS} from meals`,
   `create index sharedVersionsByMeal on sharedVersions (id, updatedAt)`,

@@ -37,12 +37,16 @@ export function createAccountStore(db: Database, events: DiaryEvents) {
     },
 
     async adoptGuestMeals() {
-      await db
-        .updateTable('meals')
-        .set({ ownerId: db.selectFrom('account').select('userId') })
-        .where('ownerId', 'is', null)
-        .where('deletedAt', 'is', null)
-        .execute();
+      await db.transaction().execute(async (trx) => {
+        await trx
+          .updateTable('meals')
+          .set({ ownerId: trx.selectFrom('account').select('userId') })
+          .where('ownerId', 'is', null)
+          .where('deletedAt', 'is', null)
+          .execute();
+        // The answer to each meal's push brings what the server holds of it.
+        await trx.deleteFrom('heldBack').execute();
+      });
       events.changed();
     },
 
@@ -54,6 +58,7 @@ export function createAccountStore(db: Database, events: DiaryEvents) {
         if (!mayLose(await unsyncedChanges(trx, standing))) return false;
         await trx.deleteFrom('meals').where('ownerId', 'is not', null).execute();
         await trx.deleteFrom('tombstones').execute();
+        await trx.deleteFrom('heldBack').execute();
         await trx.deleteFrom('account').execute();
         await trx.insertInto('erasures').defaultValues().execute();
         return true;

@@ -5,6 +5,7 @@ import { isTombstone, type ServerChange, type Tombstone } from '@/domain/wire';
 
 import type { Database } from '../database';
 import type { DiaryEvents } from '../diary-events';
+import { holdBack, takeUnblocked } from './held-back';
 import { newRow, SETTLED_COLUMNS, settledRow, type Held, type Row } from './settled-row';
 import { toVersion } from './sync-rows';
 
@@ -80,11 +81,16 @@ export function createInbox(db: Database, events: DiaryEvents, newId: () => stri
     const query = trx.selectFrom('meals').select(SETTLED_COLUMNS).where('id', 'in', ids);
     const locals = new Map((await query.execute()).map((row) => [row.id, row]));
 
+    const blocked: ServerChange[] = [];
     const deleted: Tombstone[] = [];
     const added: Held[] = [];
     const pairs: { local: Row; held: Held }[] = [];
     for (const { version, entry } of changes) {
       const local = locals.get(entry.id);
+      if (local?.ownerId === null) {
+        blocked.push({ version, entry });
+        continue;
+      }
       if (isTombstone(entry)) {
         deleted.push(entry);
         continue;
@@ -95,6 +101,7 @@ export function createInbox(db: Database, events: DiaryEvents, newId: () => stri
       else if (!local.deletedAt && !seenBefore) pairs.push({ local, held });
     }
 
+    await holdBack(trx, blocked);
     await bury(trx, deleted);
     await addMeals(trx, added, newId);
     await mergeMeals(trx, pairs, pulled, newId);
@@ -102,6 +109,14 @@ export function createInbox(db: Database, events: DiaryEvents, newId: () => stri
   }
 
   return {
+    async receiveHeldBack(userId: string) {
+      const changed = await db.transaction().execute(async (trx) => {
+        const changes = await takeUnblocked(trx);
+        return changes.length > 0 && write(trx, userId, changes, true);
+      });
+      if (changed) events.changed();
+    },
+
     /** Commits the changes together with their position, unless the account has left the phone. */
     async receive(userId: string, changes: ServerChange[], position: Position) {
       const changed = await db.transaction().execute(async (trx) => {

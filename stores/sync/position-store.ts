@@ -31,6 +31,7 @@ export function createPositionStore(db: Database, keyValues: KeyValues) {
     removeCursor: () => keyValues.removeItem(KEY),
 
     async rewind() {
+      await db.deleteFrom('heldBack').execute();
       await db.updateTable('account').set({ checkpoint: null, pulledVersion: 0 }).execute();
     },
   };

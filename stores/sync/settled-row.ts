@@ -30,6 +30,7 @@ export const SETTLED_COLUMNS = [
   'serverVersion',
   'syncFailure',
   'lostValues',
+  'lostPhotoId',
 ] as const;
 
 export type Row = Pick<Selectable<Schema['meals']>, (typeof SETTLED_COLUMNS)[number]>;
@@ -42,6 +43,10 @@ const versionColumns = (version: MealVersion) => ({
   searchText: searchTextOf(version),
 });
 
+/** The phone that took the fix may never be back to name it. */
+const awaitedBy = ({ locationSource, placeName }: MealVersion) =>
+  locationSource === 'auto' && placeName === null ? 'name' : null;
+
 /** A meal that is new to this phone. One that it knows to be deleted goes back as a delete. */
 export function newRow({ entry, ...held }: Held, photoId: string, deletedAt: string | null): Row {
   return {
@@ -49,12 +54,13 @@ export function newRow({ entry, ...held }: Held, photoId: string, deletedAt: str
     ...mealPhoto(photoId, 'remote'),
     ...held,
     deletedAt,
-    awaiting: null,
+    awaiting: awaitedBy(entry),
     revision: 1,
     syncedRevision: deletedAt ? 0 : 1,
     sharedRevision: 1,
     syncFailure: null,
     lostValues: null,
+    lostPhotoId: null,
   };
 }
 
@@ -76,15 +82,18 @@ export function settledRow(
   const outcome = merge(mine, entry, shared);
   if (!outcome) return { row: { ...local, ...held, syncedRevision: 0 } };
 
-  const { merged } = outcome;
+  const { merged, myPhotoLost } = outcome;
+  const takesTheirPhoto = merged.photoRemoteKey !== mine.photoRemoteKey;
+  const keepsMyPlace = PLACE_FIELDS.every((field) => merged[field] === mine[field]);
   const agreed = isSameVersion(merged, entry);
   const lost = missingFrom(merged, { ...toLostValues(local.lostValues), ...outcome.lost });
   const row: Row = {
     ...local,
     ...versionColumns(merged),
-    ...(merged.photoRemoteKey !== mine.photoRemoteKey && mealPhoto(newId(), 'remote')),
+    ...(takesTheirPhoto && mealPhoto(newId(), 'remote')),
+    ...(myPhotoLost && local.photoState === 'ready' && { lostPhotoId: local.photoId }),
     ...held,
-    awaiting: PLACE_FIELDS.every((field) => merged[field] === mine[field]) ? local.awaiting : null,
+    awaiting: keepsMyPlace ? local.awaiting : awaitedBy(merged),
     syncedRevision: agreed ? local.revision : 0,
     sharedRevision: agreed ? local.revision : 0,
     syncFailure: null,
@@ -93,5 +102,8 @@ export function settledRow(
   if (agreed) return { row, shared: [] };
   // A restored server may yet get one of the later versions back, from a phone that pulled it.
   const later = shared.filter(({ updatedAt }) => updatedAt >= entry.updatedAt);
-  return { row, shared: [entry, ...later].map(fromVersion) };
+  // Beside their old key, the photo just taken over would pass for this phone's own change.
+  const { photoRemoteKey } = merged;
+  const sent = takesTheirPhoto ? later.map((version) => ({ ...version, photoRemoteKey })) : later;
+  return { row, shared: [entry, ...sent].map(fromVersion) };
 }

@@ -2,6 +2,7 @@ import { sql, type SqlBool } from 'kysely';
 
 import { VERSION_FIELDS, type LostValues, type MealVersion } from '@/domain/sync-merge';
 
+import { toFlag, withBooleans } from '../meal-rows';
 import type { Schema } from '../schema';
 
 // Each spells out its partial index's condition, which is how SQLite knows that it may use it.
@@ -10,14 +11,11 @@ export const lacksPhoto = sql<SqlBool>`deletedAt is null and photoState = 'remot
 
 type VersionRow = Schema['sharedVersions'];
 
-export const toVersion = (row: VersionRow): MealVersion => ({
-  ...row,
-  wouldEatAgain: row.wouldEatAgain === 1,
-});
+export const toVersion: (row: VersionRow) => MealVersion = withBooleans;
 
 export function fromVersion(version: MealVersion): VersionRow {
   const fields = Object.fromEntries(VERSION_FIELDS.map((field) => [field, version[field]]));
-  return { ...(fields as MealVersion), wouldEatAgain: version.wouldEatAgain ? 1 : 0 };
+  return { ...(fields as MealVersion), wouldEatAgain: toFlag(version.wouldEatAgain) };
 }
 
 export const toLostValues = (json: string | null): LostValues | null => JSON.parse(json ?? 'null');

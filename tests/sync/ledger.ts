@@ -38,8 +38,10 @@ export function createLedger() {
 
     /** Called whenever a phone puts values in a banner. */
     offered(id, lostValues) {
-      of(id).dropped.add(lostOf({ lostValues }).note);
-      of(id).falseConflict ||= of(id).editors.size < 2;
+      const lost = lostOf({ lostValues });
+      const isFixAlone = lost.locationSource === 'auto' && Object.keys(lost).length === 4;
+      of(id).dropped.add(lost.note);
+      of(id).falseConflict ||= of(id).editors.size < (isFixAlone ? 1 : 2);
     },
 
     check(app, { serverWasRestored }) {

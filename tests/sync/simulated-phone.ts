@@ -53,7 +53,7 @@ function createDeeds(current, dice, ledger) {
       (app, row) => app.places.applyName(row, `Near ${row.lat}`),
     ),
     on(
-      (row) => row.lostValues,
+      (row) => row.syncState === 'conflict',
       (app, row) => {
         const choice = dice.pick(['restore', 'dismiss']);
         ledger.resolving(app.phone, row, choice);

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { createHash } from 'node:crypto';
 
+import { photoPaths } from '@/domain/photo';
 import { searchTextOf } from '@/domain/search';
 import { VERSION_FIELDS } from '@/domain/sync-merge';
 
@@ -32,6 +33,7 @@ function watchBanners({ sqlite }, onBanner) {
   sqlite.function('onBanner', (id, lostValues) => (onBanner(id, lostValues), null));
   sqlite.exec(`create temp trigger banners after update on meals
     when new.lostValues is not null and new.lostValues is not old.lostValues
+      or new.lostPhotoId is not null and new.lostPhotoId is not old.lostPhotoId
     begin select onBanner(new.id, new.lostValues); end`);
 }
 
@@ -40,6 +42,15 @@ const asEntry = (row) => ({
   wouldEatAgain: row.wouldEatAgain === 1,
 });
 
+async function dismissLostPhotos(app) {
+  await app.core.tidy();
+  for (const { id, lostPhotoId } of app.rows().filter((row) => row.lostPhotoId)) {
+    assert.ok(app.phone.files.has(photoPaths(lostPhotoId).photo), 'a lost photo keeps its file');
+    await app.conflicts.dismiss(id);
+  }
+  await app.core.tidy();
+}
+
 async function assertAllEqual(apps, server) {
   const entries = server.entries.filter((entry) => !entry.deletedAt);
   entries.sort((a, b) => (a.id < b.id ? -1 : 1));
@@ -47,7 +58,7 @@ async function assertAllEqual(apps, server) {
   assert.deepEqual(server.photos, keys.toSorted(), 'the server has one photo for each meal');
 
   for (const app of apps) {
-    await app.core.tidy();
+    await dismissLostPhotos(app);
     assert.deepEqual(app.rows().map(asEntry), entries);
     assert.deepEqual(app.ids().map(app.photo).map(keyOf), keys);
     assert.deepEqual([...app.phone.files.keys()].sort(), finishedFiles(app.phone));
