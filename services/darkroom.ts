@@ -6,7 +6,7 @@ import type { MealEntry, MealPhoto } from '@/domain/meal';
 import { isHuge, mealPhoto, ORIGINALS_FOLDER, photoPaths } from '@/domain/photo';
 import type { PhotoRef, PhotoStore } from '@/stores/photo-store';
 
-import { createPhotoPrinter } from './photo-printer';
+import { createPhotoPrinter, UnreadablePhotoError } from './photo-printer';
 import type { RightOfWay } from './right-of-way';
 import { tryAgainLater } from './try-again-later';
 
@@ -61,7 +61,12 @@ export function createDarkroom(
   async function finish(meal: PhotoRef) {
     if ((await photos.stateOf(meal)) !== 'original') return;
     const { original } = photoPaths(meal.photoId);
-    await printer.fromSource(meal.photoId, files.uri(original));
+    try {
+      await printer.fromSource(meal.photoId, files.uri(original));
+    } catch (error) {
+      if (error instanceof UnreadablePhotoError) await photos.markUnreadable(meal);
+      throw error;
+    }
     await photos.markReady(meal);
     await files.remove(original);
   }

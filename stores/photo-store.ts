@@ -28,11 +28,23 @@ export function createPhotoStore(db: Database, events: DiaryEvents) {
     async markReady({ id, photoId }: PhotoRef) {
       const meal = await updateLiveMeal(db, id)
         .where('photoId', '=', photoId)
-        .set(mealPhoto(photoId, 'ready'))
+        .set({ ...mealPhoto(photoId, 'ready'), syncFailure: null })
         .returning('photoRemoteKey')
         .executeTakeFirst();
       if (meal?.photoRemoteKey === null) events.written();
       else events.changed();
+    },
+
+    /** Tells only the first time, since each change has the darkroom try the photo again. */
+    async markUnreadable({ id, photoId }: PhotoRef) {
+      const marked = await updateLiveMeal(db, id)
+        .where('photoId', '=', photoId)
+        .where('ownerId', 'is not', null)
+        .where('syncFailure', 'is', null)
+        .set({ syncFailure: 'send' })
+        .returning('id')
+        .executeTakeFirst();
+      if (marked) events.changed();
     },
 
     /** Called before files are written for a meal that isn't there yet, so a kill strands none. */

@@ -6,6 +6,7 @@ import type { Core } from '../core';
 import { fetchPhotos } from './fetch-photos';
 import { createJob, type Phase } from './job';
 import type { Link, Progress } from './link';
+import { createPace } from './pace';
 import { forgetHistory, pull } from './pull';
 import { push } from './push';
 
@@ -31,7 +32,13 @@ export function connect(core: Core, api: Api, stores: SyncStores, options: Optio
     if (signal.aborted) throw new Error('The session has ended');
   }
   const sessionApi = api.session({ token, signal, giveWay });
-  const link: Link = { core, stores, userId, giveWay, api: sessionApi };
+  const session = { core, stores, userId, giveWay, api: sessionApi };
+  const link: Link = { ...session, pace: createPace(), madeHeadway: () => meals.renewRetries() };
+  const photoLink: Link = {
+    ...session,
+    pace: createPace(),
+    madeHeadway: () => photos.renewRetries(),
+  };
 
   async function exchange(report: (progress: Progress) => void) {
     await giveWay();
@@ -60,7 +67,7 @@ export function connect(core: Core, api: Api, stores: SyncStores, options: Optio
   }
 
   const meals = createJob(syncMeals, mayRetry);
-  const photos = createJob((report) => fetchPhotos(link, options.onScreen, report), mayRetry);
+  const photos = createJob((report) => fetchPhotos(photoLink, options.onScreen, report), mayRetry);
 
   function publish() {
     if (signal.aborted) return;

@@ -3,15 +3,16 @@ import type { RemotePhoto } from '@/stores/sync/backlog';
 
 import { hasStatus } from '../api-client';
 import { UnreadablePhotoError } from '../photo-printer';
-import { allFinished, countProgress, PHOTOS_AT_ONCE, type Link, type Progress } from './link';
+import { countProgress, type Link, type Progress } from './link';
 
 /** A photo that is missing or broken fails alone. A dead network or a full disk stops them all. */
-async function fetchPhoto({ core, stores, api, giveWay }: Link, photo: RemotePhoto) {
+async function fetchPhoto({ core, stores, api, giveWay, madeHeadway }: Link, photo: RemotePhoto) {
   try {
     const jpeg = await api.downloadPhoto(photo.photoRemoteKey);
     if (!isWholeJpeg(jpeg)) throw new UnreadablePhotoError('The photo was cut short');
     await giveWay();
     await core.darkroom.storeFetched(photo, jpeg);
+    madeHeadway();
   } catch (error) {
     if (!hasStatus(error, 404) && !(error instanceof UnreadablePhotoError)) throw error;
     await stores.backlog.markFailed([photo.id], 'fetch');
@@ -36,15 +37,15 @@ export async function fetchPhotos(
   async function nextBatch(): Promise<RemotePhoto[] | null> {
     await link.giveWay();
     const visible = (await backlog.photosToFetchAmong(onScreen())).filter(isUntried);
-    if (visible.length > 0) return visible.slice(0, PHOTOS_AT_ONCE);
-    const page = await backlog.photosToFetch(oldest, PHOTOS_AT_ONCE);
+    if (visible.length > 0) return visible.slice(0, link.pace.batchSize());
+    const page = await backlog.photosToFetch(oldest, link.pace.batchSize());
     oldest = page.at(-1);
     return oldest ? page.filter(isUntried) : null;
   }
 
   for (let batch = await nextBatch(); batch; batch = await nextBatch()) {
     for (const { photoId } of batch) tried.add(photoId);
-    await allFinished(batch.map((photo) => fetchPhoto(link, photo)));
+    await link.pace.finish(batch.map((photo) => fetchPhoto(link, photo)));
     advance(batch.length);
   }
 }

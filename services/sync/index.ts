@@ -71,4 +71,3 @@ export function createSyncEngine(core: Core, api: Api, stores: SyncStores) {
 }
 
 export type SyncEngine = ReturnType<typeof createSyncEngine>;
-export type Sync = SyncEngine['sync'];

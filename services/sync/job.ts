@@ -12,13 +12,7 @@ const FIRST_RETRY_MS = 1000;
 export type Phase = 'idle' | 'syncing' | 'failed';
 type JobState = { phase: Phase; progress: Progress | null; error: unknown };
 
-/** A rate limit only slows a long sync down, so it never uses up the retries. */
-const isWorthRetrying = (failures: number, error: unknown) =>
-  hasStatus(error, 429) || (isUnreachable(error) && failures < MAX_RETRIES);
-
-const retryDelay = (failures: number, error: unknown) =>
-  (error instanceof ApiError && error.retryAfterMs) ||
-  FIRST_RETRY_MS * 2 ** Math.min(failures, MAX_RETRIES);
+const backoff = (retries: number) => FIRST_RETRY_MS * 2 ** Math.min(retries, MAX_RETRIES);
 
 /** Work with the server that never overlaps itself, and is retried with backoff if it fails. */
 export function createJob(
@@ -29,6 +23,14 @@ export function createJob(
   // Its own client, since the screens' one is cleared and refetched at their will.
   const client = new QueryClient();
   let latest = Promise.resolve();
+  // Since the last headway. A rate limit only slows a long sync down, so it is not counted.
+  let failures = 0;
+
+  const isWorthRetrying = (error: unknown) => isUnreachable(error) && failures <= MAX_RETRIES;
+
+  const retryDelay = (retries: number, error: unknown) =>
+    (error instanceof ApiError && error.retryAfterMs) ||
+    backoff(hasStatus(error, 429) ? retries : failures - 1);
 
   const attempt = createChore(async () => {
     state.setState({ phase: 'syncing', error: null });
@@ -36,6 +38,7 @@ export function createJob(
       await work((progress) => state.setState({ progress }));
       state.setState({ phase: 'idle', progress: null });
     } catch (error) {
+      if (!hasStatus(error, 429)) failures += 1;
       state.setState({ phase: 'failed', progress: null, error });
     }
   });
@@ -52,17 +55,22 @@ export function createJob(
 
     /** Tries at once, in place of any retry that is waiting. */
     start() {
+      failures = 0;
       client.clear();
       client
         .query({
           queryKey: ['sync'],
           queryFn,
-          retry: (failures, error) => mayRetry() && isWorthRetrying(failures, error),
+          retry: (_retries, error) => mayRetry() && isWorthRetrying(error),
           retryDelay,
           networkMode: 'always',
           gcTime: Infinity,
         })
         .catch(tryAgainLater);
+    },
+
+    renewRetries() {
+      failures = 0;
     },
 
     /** Waits for the attempts begun so far, but not for their retries. Never rejects. */

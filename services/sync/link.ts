@@ -2,16 +2,17 @@ import type { SyncStores } from '@/stores/sync';
 
 import type { SessionApi } from '../api-client';
 import type { Core } from '../core';
+import type { Pace } from './pace';
 
-/** A photo crosses the bridge as base64, so only a few are in memory at a time. */
-export const PHOTOS_AT_ONCE = 3;
-
-/** What each part of a sync works with, for as long as one session lasts. */
+/** What each part of a job works with, for as long as one session lasts. */
 export type Link = {
   core: Core;
   stores: SyncStores;
   api: SessionApi;
   userId: string;
+  pace: Pace;
+  /** Says that something is done for good, which gives the job all its retries again. */
+  madeHeadway(): void;
   /** Waits for the shutter. Rejects once the session has ended, which drops any late reply. */
   giveWay(): Promise<void>;
 };
@@ -26,10 +27,4 @@ export function countProgress(total: number, report: (progress: Progress) => voi
     done += finished;
     report({ done, total: Math.max(done, total) });
   };
-}
-
-/** Like `Promise.all`, but a failure leaves none of the others still running. */
-export async function allFinished<Result>(work: Promise<Result>[]): Promise<Result[]> {
-  await Promise.allSettled(work);
-  return Promise.all(work);
 }

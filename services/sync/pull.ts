@@ -3,7 +3,8 @@ import { ROWS_PER_STEP } from '@/domain/sync-batches';
 import type { Link } from './link';
 
 /** Takes in every change after the cursor, which moves only once a page's rows are committed. */
-export async function pull({ stores: { inbox, position }, api, userId, giveWay }: Link) {
+export async function pull({ stores, api, userId, giveWay, madeHeadway }: Link) {
+  const { inbox, position } = stores;
   await inbox.receiveHeldBack(userId);
   let since = await position.cursor(userId);
   for (let hasMore = true; hasMore;) {
@@ -14,8 +15,10 @@ export async function pull({ stores: { inbox, position }, api, userId, giveWay }
       const pulledVersion = Math.max(...changes.map(({ version }) => version));
       await inbox.receive(userId, changes, { checkpoint: page.checkpoint, pulledVersion });
     }
-    if (page.cursor !== since)
+    if (page.cursor !== since) {
       await position.saveCursor({ userId, lastServerVersion: page.cursor });
+      madeHeadway();
+    }
     ({ cursor: since, hasMore } = page);
   }
 }

@@ -1,15 +1,13 @@
 import { photoPaths } from '@/domain/photo';
-import { inBatches, ROWS_PER_STEP } from '@/domain/sync-batches';
+import { ROWS_PER_STEP, UPLOADS_PER_PUSH } from '@/domain/sync-batches';
 import type { ServerChange } from '@/domain/wire';
 import type { PhotoRef } from '@/stores/photo-store';
 
 import { hasStatus } from '../api-client';
-import { allFinished, countProgress, PHOTOS_AT_ONCE, type Link, type Progress } from './link';
+import { countProgress, type Link, type Progress } from './link';
 
 // Merging an answer takes twice as long as adding a pulled row.
 const EDITS_PER_PUSH = ROWS_PER_STEP / 2;
-// Few enough that meals reach other devices while a long upload goes on.
-const UPLOADS_PER_PUSH = 24;
 // A meal that other devices keep changing waits for the next sync after this many.
 const PUSHES_PER_MEAL = 4;
 
@@ -34,17 +32,19 @@ async function upload(link: Link, meals: PhotoRef[], advance?: (finished: number
     if (!key) return;
     await link.stores.outbox.setPhotoKey(meal, key);
     uploaded.push(meal.id);
+    link.madeHeadway();
   }
-  for (const batch of inBatches(meals, PHOTOS_AT_ONCE)) {
+  for (const waiting = [...meals]; waiting.length > 0;) {
+    const batch = waiting.splice(0, link.pace.batchSize());
     await link.giveWay();
-    await allFinished(batch.map(uploadOne));
+    await link.pace.finish(batch.map(uploadOne));
     advance?.(batch.length);
   }
   return uploaded;
 }
 
 /** Pushes once and stores the answers. Gives the IDs that were not accepted, by cause. */
-async function pushOnce({ stores, api, userId, giveWay }: Link, ids: string[]) {
+async function pushOnce({ stores, api, userId, giveWay, madeHeadway }: Link, ids: string[]) {
   const refused = { stale: [] as string[], invalid: [] as string[], photo_missing: [] as string[] };
   await giveWay();
   const changes = await stores.outbox.take(ids);
@@ -65,6 +65,7 @@ async function pushOnce({ stores, api, userId, giveWay }: Link, ids: string[]) {
     }
   }
   await stores.inbox.receive(userId, held, { checkpoint: reply.checkpoint });
+  if (reply.results.some(({ status }) => status === 'accepted')) madeHeadway();
   return refused;
 }
 

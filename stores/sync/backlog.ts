@@ -6,7 +6,7 @@ import type { PhotoRef } from '../photo-store';
 import { isPending, lacksPhoto } from './sync-rows';
 
 /** A meal that failed is also counted as pending, or as a photo to fetch. */
-export type SyncCounts = { pending: number; failed: number; photosToFetch: number };
+type SyncCounts = { pending: number; failed: number; photosToFetch: number };
 export type RemotePhoto = PhotoRef & { photoRemoteKey: string; capturedAt: string };
 
 const hasFailed = sql<SqlBool>`syncFailure in ('send', 'fetch')

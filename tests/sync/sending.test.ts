@@ -1,9 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { DEFAULT_RATES } from '@/backend/routes/options';
+import { UPLOADS_PER_PUSH } from '@/domain/sync-batches';
+import { ApiError } from '@/services/api-client';
+
 import {
   keyOf,
   newLogin,
+  nextTurn,
   NOTHING_LEFT,
   onNext,
   phaseOf,
@@ -24,6 +29,15 @@ test('a sync pulls before it pushes, and notes its time', async () => {
   assert.deepEqual(a.phone.calls, ['pull', 'uploadPhoto', 'push']);
   assert.equal(a.row(id).syncState, 'synced');
   assert.equal(a.settings.state.getState().lastSyncAt, new Date(a.phone.now).toISOString());
+});
+
+test("a first sync of 10,000 meals fits in one minute's rates", async () => {
+  const a = await world.signedIn();
+  const { length } = await a.addMeals(2 * UPLOADS_PER_PUSH);
+  await sync(a);
+  const forAll = (request) => Math.ceil((timesCalled(a, request) * 10_000) / length);
+  assert.deepEqual([forAll('push'), forAll('uploadPhoto')], [417, 10_000]);
+  assert.ok(forAll('push') <= DEFAULT_RATES.sync && forAll('uploadPhoto') <= DEFAULT_RATES.photos);
 });
 
 test('an edit made during a push stays pending', async () => {
@@ -86,7 +100,7 @@ test('a bad entry, a missing file and a refused photo block no other, and are co
 test('a photo that the server has swept is uploaded again', async () => {
   const { a, b } = await world.pair();
   const id = await a.addMeal('noodles');
-  onNext(a, 'push', (call) => world.backend.sweep(new Date('2100-01-01')).then(call));
+  onNext(a, 'push', (call) => world.sweepUploads().then(call));
   await sync(a, b);
   assert.equal(b.photo(id), 'noodles');
 });
@@ -98,12 +112,42 @@ test("a meal waits for its finished photo, and the camera's own file is never se
   const id = await a.shoot('rice');
   await sync(a);
   assert.deepEqual([a.row(id).photoState, timesCalled(a, 'uploadPhoto')], ['original', 0]);
-  assert.deepEqual(await a.sync.counts(), { ...NOTHING_LEFT, pending: 1 });
+  assert.deepEqual(await a.sync.counts(), { ...NOTHING_LEFT, pending: 1, failed: 1 });
 
   a.phone.onStep = () => {};
   await a.core.tidy();
+  assert.deepEqual(await a.sync.counts(), { ...NOTHING_LEFT, pending: 1 });
   await sync(a);
   assert.deepEqual((await world.held(login)).photos, [keyOf('rice')]);
+});
+
+test('a meal whose camera file is gone counts as failed', async () => {
+  const a = await world.signedIn();
+  const id = await a.shoot('rice');
+  a.phone.files.delete(a.row(id).photoLocalUri);
+  await a.core.tidy();
+  assert.deepEqual(await a.sync.counts(), { ...NOTHING_LEFT, pending: 1, failed: 1 });
+});
+
+test('photos that time out together move one at a time', async () => {
+  const { a, b } = await world.pair();
+  await a.addMeals(7);
+  for (const app of [a, b]) {
+    let moving = 0;
+    app.phone.network = async (name, call) => {
+      if (!name.endsWith('Photo')) return call();
+      moving += 1;
+      await nextTurn();
+      const crowded = moving > 1;
+      const reply = await call().finally(() => (moving -= 1));
+      if (crowded) throw new ApiError(null);
+      return reply;
+    };
+    await sync(app);
+    assert.equal(phaseOf(app), 'failed');
+    await sync(app);
+    assert.deepEqual([await app.sync.counts(), app.ids().length], [NOTHING_LEFT, 8]);
+  }
 });
 
 test('the status counts the meals sent and the photos fetched', async () => {

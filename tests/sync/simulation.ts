@@ -94,7 +94,7 @@ async function simulate(world, seed, { restores }, tally) {
   const apps = phones.map((phone) => phone.app());
   for (const app of [...apps, ...apps, ...apps]) await app.sync.now();
 
-  await world.backend.sweep(new Date('2100-01-01'));
+  await world.sweepUploads();
   await assertAllEqual(apps, await world.held(login));
   ledger.check(apps[0], { serverWasRestored: restores });
   assert.equal(await apps[0].account.deleteAccount(), 'deleted');

@@ -3,6 +3,7 @@ import { after, afterEach, before } from 'node:test';
 import sharp from 'sharp';
 
 import { startDevBackend } from '@/dev/backend/start';
+import { DAY_MS } from '@/domain/local-time';
 import { createAccountServices } from '@/services/account';
 import { createApi } from '@/services/api-client';
 
@@ -164,6 +165,8 @@ export function withBackend(options = {}) {
       const entries = batches.flatMap((read) => read()).map(({ entry }) => entry);
       return { entries, photos: await world.backend.photoKeys(userId) };
     },
+
+    sweepUploads: () => world.backend.sweep(new Date(Date.now() + 2 * DAY_MS)),
 
     discardPhones() {
       for (const phone of phones.splice(0)) {

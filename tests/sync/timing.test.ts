@@ -101,6 +101,42 @@ test('a 429 is retried when the server says', async () => {
   assert.deepEqual([await syncsIn(a, 41_999), await syncsIn(a, 1), phaseOf(a)], [0, 1, 'idle']);
 });
 
+test('429s use up none of the retries', async () => {
+  const a = await world.signedIn();
+  const errors = [...Array(8).fill(new ApiError(429, 1000)), new ApiError(503)];
+  a.phone.network = (_name, call) => (errors.length > 0 ? Promise.reject(errors.shift()) : call());
+  await sync(a);
+  for (let retry = 0; retry < 9; retry += 1) assert.equal(await syncsIn(a, 1000), 1);
+  assert.equal(phaseOf(a), 'idle');
+});
+
+/** A phone with unsent meals, and no sync due. */
+async function withBacklog(count) {
+  const a = await world.signedIn();
+  a.phone.setOnline(false);
+  await a.addMeals(count);
+  await syncsIn(a, 5000);
+  return a;
+}
+
+test('a long sync that gets further each time is retried to its end', async () => {
+  const a = await withBacklog(24);
+  let uploads = 0;
+  a.phone.network = (name, call) =>
+    name === 'uploadPhoto' && (uploads += 1) % 3 === 0 ? Promise.reject(new ApiError(503)) : call();
+  await syncsIn(a, 0, () => a.phone.setOnline(true));
+  for (let retry = 0; retry < 11; retry += 1) assert.equal(await syncsIn(a, 1000), 1);
+  assert.deepEqual(await a.sync.counts(), NOTHING_LEFT);
+});
+
+test('a meal that fails at each try renews no retries', async () => {
+  const a = await withBacklog(4);
+  for (const { photoLocalUri } of a.rows().slice(0, 3)) a.phone.files.delete(photoLocalUri);
+  world.backend.faults.set(({ path }) => (path === '/photos' ? 'fail' : null));
+  await syncsIn(a, 0, () => a.phone.setOnline(true));
+  for (const syncs of [1, 1, 1, 1, 1, 1, 0]) assert.equal(await syncsIn(a, 60_000), syncs);
+});
+
 for (const request of ['pull', 'uploadPhoto', 'push', 'downloadPhoto']) {
   test(`the reply to ${request} waits for a shot that is under way`, async () => {
     const { a, b } = await world.pair();
