@@ -39,7 +39,10 @@ const settingsSchema = z.object({
   PHOTO_DIR: z.string(),
   BOUNDARY_FILE: z.string().check(z.refine(existsSync, 'names no file')),
   PUBLIC_URL: z.pipe(
-    z.url({ protocol: /^https?$/, error: 'must be an address such as https://api.example.com' }),
+    z.url({
+      protocol: /^https$/,
+      error: 'must be an https address such as https://api.example.com',
+    }),
     z.transform((url) => url.replace(/\/+$/, '')),
   ),
   GRANT_SECRET: z.string().check(z.minLength(32, 'must be at least 32 random characters')),

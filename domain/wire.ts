@@ -27,7 +27,7 @@ export const wireEntrySchema = z.extend(mealDetailsSchema, {
 });
 export type WireEntry = z.infer<typeof wireEntrySchema>;
 
-export const tombstoneSchema = z.object({ id: entryId, deletedAt: instantSchema });
+const tombstoneSchema = z.object({ id: entryId, deletedAt: instantSchema });
 export type Tombstone = z.infer<typeof tombstoneSchema>;
 
 const recordSchema = z.union([tombstoneSchema, wireEntrySchema]);
@@ -35,7 +35,7 @@ const recordSchema = z.union([tombstoneSchema, wireEntrySchema]);
 export const isTombstone = (entry: WireEntry | Tombstone): entry is Tombstone =>
   'deletedAt' in entry;
 
-export const serverChangeSchema = z.object({ version, entry: recordSchema });
+const serverChangeSchema = z.object({ version, entry: recordSchema });
 export type ServerChange = z.infer<typeof serverChangeSchema>;
 
 /** `baseVersion` is the server version that the change was made on, or 0 for a new entry. */
@@ -45,7 +45,7 @@ export type PushedChange = z.infer<typeof pushedChangeSchema>;
 /** `POST /sync/push`. The server checks each change alone, so a bad one blocks no other. */
 export type PushRequest = { checkpoint: string | null; changes: PushedChange[] };
 
-export const pushResultSchema = z.discriminatedUnion('status', [
+const pushResultSchema = z.discriminatedUnion('status', [
   z.object({ status: z.literal('accepted'), id: entryId, version }),
   // The server holds something that the phone has not seen, or something newer.
   z.object({ status: z.literal('stale'), id: entryId, current: serverChangeSchema }),

@@ -1,9 +1,10 @@
 import { Migrator, type Kysely } from 'kysely';
 
 import * as initial from './migrations/001-initial';
+import * as sessionUse from './migrations/002-session-use';
 import type { Tables } from './tables';
 
-const MIGRATIONS = { '001-initial': initial };
+const MIGRATIONS = { '001-initial': initial, '002-session-use': sessionUse };
 
 /** Safe to run from several instances at once: the migrator takes a database lock. */
 export async function migrate(db: Kysely<Tables>): Promise<void> {

@@ -33,6 +33,12 @@ export async function lockDiary(
 
     hasCheckpoint: (checkpoint) => hasCheckpoint(db, userId, checkpoint),
 
+    async replaceCheckpoints(checkpoint) {
+      await db.deleteFrom('checkpoints').where('userId', '=', userId).execute();
+      await db.insertInto('checkpoints').values({ userId, checkpoint }).execute();
+      await db.updateTable('users').set({ checkpoint }).where('id', '=', userId).execute();
+    },
+
     // One probe for each ID. Given a list, the planner scans any diary that it believes is small.
     findEntries: (ids) =>
       db
@@ -121,11 +127,14 @@ export async function lockDiary(
       return rows.map((row) => row.key);
     },
 
-    deleteUser: () =>
-      db
+    async deleteUser() {
+      // The transaction stays open while a whole diary's files are removed.
+      await sql`set local idle_in_transaction_session_timeout = '15min'`.execute(db);
+      return db
         .deleteFrom('users')
         .where('id', '=', userId)
         .returning(USER_COLUMNS)
-        .executeTakeFirstOrThrow(),
+        .executeTakeFirstOrThrow();
+    },
   };
 }

@@ -1,15 +1,20 @@
 import { CamelCasePlugin, Kysely, PostgresDialect, sql } from 'kysely';
-import { Pool, TypeOverrides, types } from 'pg';
+import { Pool, TypeOverrides, types, type PoolConfig } from 'pg';
+
+import { DAY_MS } from '@/domain/local-time';
 
 import { migrate } from './migrate';
 import { hasCheckpoint, lockDiary, selectHead } from './postgres-diary';
 import type { Store, User } from './store';
 import { USER_COLUMNS, type Tables } from './tables';
 
-function connect(url: string, onLostConnection: (error: Error) => void): Kysely<Tables> {
+// Behind a lock that a stuck instance holds, one user's requests would take every connection.
+const TIMEOUTS_MS = { lock_timeout: 5000, idle_in_transaction_session_timeout: 60_000 };
+
+function connect(config: PoolConfig, onLostConnection: (error: Error) => void): Kysely<Tables> {
   const parsers = new TypeOverrides();
   parsers.setTypeParser(types.builtins.INT8, Number);
-  const pool = new Pool({ connectionString: url, connectionTimeoutMillis: 10_000, types: parsers });
+  const pool = new Pool({ ...config, connectionTimeoutMillis: 10_000, types: parsers });
   // Unheard, either event would end the process. The pool repeats an idle connection's error.
   pool.on('connect', (client) => client.on('error', onLostConnection));
   pool.on('error', () => {});
@@ -35,13 +40,10 @@ export async function openPostgresStore(
   url: string,
   onLostConnection: (error: Error) => void,
 ): Promise<Store> {
-  const db = connect(url, onLostConnection);
-  try {
-    await migrate(db);
-  } catch (error) {
-    await db.destroy();
-    throw error;
-  }
+  // With no timeouts, since it may have to wait for another instance's migration.
+  const migrating = connect({ connectionString: url }, onLostConnection);
+  await migrate(migrating).finally(() => migrating.destroy());
+  const db = connect({ connectionString: url, ...TIMEOUTS_MS }, onLostConnection);
 
   return {
     async ping() {
@@ -94,17 +96,28 @@ export async function openPostgresStore(
         return saved;
       }),
 
-    async findSessionUser(tokenHash) {
+    async findSessionUser(tokenHash, now) {
       const session = await db
         .selectFrom('sessions')
-        .select('userId')
+        .select(['userId', 'usedAt'])
         .where('tokenHash', '=', tokenHash)
         .executeTakeFirst();
+      if (session && now.getTime() - session.usedAt.getTime() > DAY_MS) {
+        await db
+          .updateTable('sessions')
+          .set({ usedAt: now })
+          .where('tokenHash', '=', tokenHash)
+          .execute();
+      }
       return session?.userId;
     },
 
     async deleteSession(tokenHash) {
       await db.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
+    },
+
+    async deleteSessionsUnusedSince(date) {
+      await db.deleteFrom('sessions').where('usedAt', '<', date).execute();
     },
 
     findHead: (userId) => selectHead(db, userId).executeTakeFirst(),

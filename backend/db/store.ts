@@ -37,6 +37,8 @@ export type ChangeRow = Pick<EntryRow, 'version' | 'body'>;
 export interface LockedDiary {
   readonly head: Head;
   hasCheckpoint(checkpoint: string): Promise<boolean>;
+  /** Makes this the head's checkpoint, and the only one known. */
+  replaceCheckpoints(checkpoint: string): Promise<void>;
   findEntries(ids: string[]): Promise<EntryRow[]>;
   /** Writes the rows, whose IDs must differ, and moves the head. */
   append(rows: EntryRow[], head: Head & { checkpoint: string }): Promise<void>;
@@ -67,8 +69,10 @@ export interface Store {
   saveUser(user: User): Promise<User>;
   /** Saves the user too, in one step that an account deletion can't come between. */
   addSession(tokenHash: string, user: User): Promise<User>;
-  findSessionUser(tokenHash: string): Promise<string | undefined>;
+  /** Also notes, to within a day, that the session is in use. */
+  findSessionUser(tokenHash: string, now: Date): Promise<string | undefined>;
   deleteSession(tokenHash: string): Promise<void>;
+  deleteSessionsUnusedSince(date: Date): Promise<void>;
 
   findHead(userId: string): Promise<Head | undefined>;
   hasCheckpoint(userId: string, checkpoint: string): Promise<boolean>;

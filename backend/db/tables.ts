@@ -4,7 +4,12 @@ import type { Attempt, EntryRow, User } from './store';
 
 export type Tables = {
   users: User & { version: Generated<number>; checkpoint: string | null };
-  sessions: { tokenHash: string; userId: string; createdAt: Generated<Date> };
+  sessions: {
+    tokenHash: string;
+    userId: string;
+    createdAt: Generated<Date>;
+    usedAt: Generated<Date>;
+  };
   signInAttempts: Attempt;
   signInTickets: { idTokenHash: string; expiresAt: Date };
   entries: EntryRow & { userId: string };

@@ -49,7 +49,7 @@ export async function openSession(parts: Parts, identity: Identity): Promise<Sig
 }
 
 export async function userOfSession({ store }: Parts, token: string): Promise<string> {
-  const userId = await store.findSessionUser(sha256(token));
+  const userId = await store.findSessionUser(sha256(token), new Date());
   if (!userId) throw signedOut();
   return userId;
 }
@@ -57,6 +57,8 @@ export async function userOfSession({ store }: Parts, token: string): Promise<st
 export const closeSession = ({ store }: Parts, token: string) => store.deleteSession(sha256(token));
 
 export async function deleteAccount(parts: Parts, userId: string): Promise<void> {
+  // If the rest fails with some files gone, each phone now gets a 409 and sends its photos again.
+  await parts.store.withDiary(userId, (diary) => diary.replaceCheckpoints(randomToken(16)));
   const user = await parts.store.withDiary(userId, async (diary) => {
     const deleted = await diary.deleteUser();
     // Before the commit: if this fails, the account is still there to be deleted again.

@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { userInfo } from 'node:os';
 import { Client, escapeIdentifier } from 'pg';
 
-export class NoPostgres extends Error {
+class NoPostgres extends Error {
   constructor(reason: string) {
     super(
       `PostgreSQL can't be used (${reason}). Set DATABASE_URL to a server where you may create ` +

@@ -1,6 +1,6 @@
 import type { Provider } from '@/domain/account';
 
-export const TEST_LOGINS = ['one@example.test', 'two@example.test'];
+const TEST_LOGINS = ['one@example.test', 'two@example.test'];
 
 const escape = (text: string) => text.replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`);
 

@@ -20,7 +20,7 @@ export function createMemoryStore(): MemoryStore {
   const lock = new Mutex();
   let data = {
     diaries: new Map<string, Diary>(),
-    sessions: new Map<string, string>(),
+    sessions: new Map<string, { userId: string; usedAt: Date }>(),
     attempts: new Map<string, Attempt>(),
     tickets: new Map<string, Date>(),
   };
@@ -30,6 +30,13 @@ export function createMemoryStore(): MemoryStore {
     head: diary.head,
     hasCheckpoint: async (checkpoint) => diary.checkpoints.has(checkpoint),
     findEntries: async (ids) => ids.flatMap((id) => diary.entries.get(id) ?? []),
+
+    async replaceCheckpoints(checkpoint) {
+      commits.push(() => {
+        diary.head = { ...diary.head, checkpoint };
+        diary.checkpoints = new Set([checkpoint]);
+      });
+    },
 
     async append(rows, head) {
       commits.push(() => {
@@ -59,7 +66,7 @@ export function createMemoryStore(): MemoryStore {
     async deleteUser() {
       commits.push(() => {
         data.diaries.delete(diary.user.id);
-        deleteWhere(data.sessions, (userId) => userId === diary.user.id);
+        deleteWhere(data.sessions, ({ userId }) => userId === diary.user.id);
       });
       return diary.user;
     },
@@ -121,14 +128,22 @@ export function createMemoryStore(): MemoryStore {
     },
 
     addSession(tokenHash, user) {
-      data.sessions.set(tokenHash, user.id);
+      data.sessions.set(tokenHash, { userId: user.id, usedAt: new Date() });
       return this.saveUser(user);
     },
 
-    findSessionUser: async (tokenHash) => data.sessions.get(tokenHash),
+    async findSessionUser(tokenHash, now) {
+      const session = data.sessions.get(tokenHash);
+      if (session) session.usedAt = now;
+      return session?.userId;
+    },
 
     async deleteSession(tokenHash) {
       data.sessions.delete(tokenHash);
+    },
+
+    async deleteSessionsUnusedSince(date) {
+      deleteWhere(data.sessions, ({ usedAt }) => usedAt < date);
     },
 
     findHead: async (userId) => data.diaries.get(userId)?.head,

@@ -131,6 +131,36 @@ describe('two instances on one database and folder', () => {
     assert.doesNotMatch(logged.join(''), /PRIVATE|capturedAt/);
   });
 
+  test('a deletion that fails after removing the files has every phone start over', async () => {
+    const [user] = await twoPhones();
+    const { entry } = await user.addMeal();
+    const { cursor, checkpoint } = await user.pull();
+    await database.query('create table pins (id uuid references users initially deferred)');
+    await database.query('insert into pins values ($1)', [user.userId]);
+
+    assertRefused(await user.send('DELETE', '/account'), 500, 'unavailable');
+    const next = `/sync/pull?since=${cursor}&checkpoint=${checkpoint}`;
+    assertRefused(await user.send('GET', next), 409, 'history_changed');
+    const { results } = await user.push([created(entry)], (await user.pull()).checkpoint);
+    assert.equal(results[0].reason, 'photo_missing');
+  });
+
+  test(
+    "pushes behind a stuck instance's lock give their connections back",
+    { timeout: 30_000 },
+    async (t) => {
+      const [[user], [other]] = [await twoPhones(), await twoPhones()];
+      const json = { changes: [created(meal(await user.upload()))] };
+      await database.query('begin');
+      t.after(() => database.query('rollback'));
+      await database.query('select from users where id = $1 for update', [user.userId]);
+
+      const pushes = Array.from({ length: 10 }, () => user.send('POST', '/sync/push', { json }));
+      for (const reply of await Promise.all(pushes)) assertRefused(reply, 500, 'unavailable');
+      await other.addMeal();
+    },
+  );
+
   test('lost database connections are replaced', async () => {
     await database.query(`select pg_terminate_backend(pid, 5000) from pg_stat_activity
       where datname = current_database() and pid <> pg_backend_pid()`);

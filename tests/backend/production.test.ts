@@ -47,6 +47,11 @@ describe('the production entry', () => {
     }
   });
 
+  test('refuses a public address that is not https', () => {
+    const plain = { ...settings, PUBLIC_URL: 'http://api.example.test' };
+    assert.throws(() => readSettings(plain), /PUBLIC_URL must be an https address/);
+  });
+
   test('refuses a boundary file that it cannot read', async () => {
     const wrong = { ...settings, BOUNDARY_FILE: settings.APPLE_KEY_FILE };
     const { code, errors } = await runProduction(folder, wrong).ended;
