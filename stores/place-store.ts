@@ -33,9 +33,10 @@ export function createPlaceStore(db: Database, events: DiaryEvents) {
         const meal = await findMeal(trx, id);
         if (meal?.lat !== lat || meal.lng !== lng) return;
         const searchText = searchTextOf({ ...meal, placeName });
+        const named = placeName !== null && { placeName, searchText, revision: nextRevision() };
         await updateLiveMeal(trx, id)
           .where('awaiting', '=', 'name')
-          .set({ placeName, searchText, awaiting: null, revision: nextRevision() })
+          .set({ ...named, awaiting: null })
           .execute();
       });
       events.written();

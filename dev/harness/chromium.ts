@@ -17,7 +17,7 @@ export async function writeCameraFeeds() {
   for (const [name, size] of Object.entries(FEEDS)) {
     const grain = { create: { ...size, channels: 3, background: 'grey', noise } } as const;
     await mkdir(path.dirname(feedPath(name)), { recursive: true });
-    await sharp(Buffer.from(drawDish(0, size.width, size.height)))
+    await sharp(Buffer.from(drawDish(1, size.width, size.height)))
       .composite([{ input: grain, blend: 'overlay' }])
       .jpeg({ quality: 92 })
       .toFile(feedPath(name));

@@ -31,7 +31,7 @@ export async function fillEmptyDiary(connection: SqlConnection, files: Files, si
   if (await db.selectFrom('meals').select('id').limit(1).executeTakeFirst()) return;
   await Promise.all(DISHES.map((_, dish) => writePhotos(files, dish)));
 
-  const meals = sampleMeals(momentIn(clock.timeZone(), clock.now()));
+  const meals = sampleMeals(momentIn(clock.timeZone(), clock.now()), size);
   function row(index: number) {
     const { dish, details } = meals.next().value;
     return {

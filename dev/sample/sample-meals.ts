@@ -28,8 +28,9 @@ const PLACES = [
 /** Four meals a day, from `now` backwards, with details left out as people leave them out. */
 export function* sampleMeals(
   now: Moment,
+  seed: number,
 ): Generator<{ dish: number; details: MealDetails }, never> {
-  const random = seededRandom(7);
+  const random = seededRandom(seed);
   const upTo = (most: number) => Math.floor(random() * most);
   const oneOf = <T>(options: readonly T[]) => options[upTo(options.length)] as T;
   const maybe = <T>(chance: number, value: T) => (random() < chance ? value : null);

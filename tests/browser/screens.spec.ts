@@ -57,6 +57,8 @@ for (const { width, height, ...settings } of LOOKS) {
       await page.keyboard.press('Escape');
     }
 
+    // The sample diary depends on the hour.
+    await page.clock.install({ time: '2026-03-02T12:40+09:00' });
     await page.setViewportSize({ width, height });
     await page.addInitScript(
       (json) => localStorage.setItem('settings', json),
