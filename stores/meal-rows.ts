@@ -39,7 +39,7 @@ export const ENTRY_COLUMNS = [
 type EntryRow = Pick<Selectable<Schema['meals']>, (typeof ENTRY_COLUMNS)[number]>;
 
 /** SQLite has no booleans. */
-export const toFlag = (value: boolean) => (value ? 1 : 0);
+export const toFlag = (value: boolean): 0 | 1 => (value ? 1 : 0);
 
 export const withBooleans = <Row extends { wouldEatAgain: 0 | 1 }>(
   row: Row,

@@ -5,6 +5,7 @@ import { momentIn } from '@/domain/local-time';
 import { mealPhoto, photoPaths, thumbnailSize, type Size } from '@/domain/photo';
 import { searchTextOf } from '@/domain/search';
 import { createDatabase } from '@/stores/database';
+import { toFlag } from '@/stores/meal-rows';
 
 import { photographDish } from './dish-photos';
 import { DISHES } from './dishes';
@@ -38,7 +39,7 @@ export async function fillEmptyDiary(connection: SqlConnection, files: Files, si
       ...details,
       ...mealPhoto(samplePhotoId(dish, index), 'ready'),
       id: crypto.randomUUID(),
-      wouldEatAgain: details.wouldEatAgain ? (1 as const) : (0 as const),
+      wouldEatAgain: toFlag(details.wouldEatAgain),
       searchText: searchTextOf(details),
       createdAt: details.capturedAt,
       updatedAt: details.capturedAt,
