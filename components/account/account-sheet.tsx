@@ -9,7 +9,7 @@ import { SignInSheet } from './sign-in-sheet';
 import { useAfterSignIn } from './use-after-sign-in';
 
 // The limit sheet rises where the shutter was, so the rest of a burst must not dismiss it.
-const BURST_GUARD_MS = 900;
+const BURST_GUARD_MS = 700;
 
 export function AccountSheet({ prompt }: { prompt: AccountPrompt }) {
   const { t } = useTranslation();

@@ -13,6 +13,8 @@ import { useCoverApp } from './sheet-host';
 import { Text } from './text';
 
 const SLIDE = { duration: 220 };
+// A sheet must not stay untouchable if the end of its slide goes unreported.
+const LONGEST_SLIDE_MS = 2000;
 
 type Props = {
   label: string;
@@ -21,33 +23,28 @@ type Props = {
   /** Leaves drags on the content to the wheels in it. */
   holdsWheels?: boolean;
   onClose(): void;
-  /** How long it ignores touches, for when it opens under a finger that is still tapping. */
+  /** How long it ignores touches once open, for when it rises under a tapping finger. */
   guardMs?: number;
   children: ReactNode;
 };
 
 /** Shown for as long as it is mounted. */
-export function Sheet({
-  label,
-  headed,
-  holdsWheels,
-  onClose,
-  guardMs = SLIDE.duration,
-  children,
-}: Props) {
+export function Sheet({ label, headed, holdsWheels, onClose, guardMs = 0, children }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { device, presence } = useServices();
+  const [settled, setSettled] = useState(false);
+  // While it slides, a tap meant for one button could land on another.
   const [guarded, setGuarded] = useState(true);
 
   useCoverApp();
   useEffect(() => device.system.interceptBack(onClose), [device, onClose]);
   useEffect(() => presence.onReturnFromLongAbsence(onClose), [presence, onClose]);
+  useEffect(() => Keyboard.dismiss(), []);
   useEffect(() => {
-    Keyboard.dismiss();
-    const timer = setTimeout(() => setGuarded(false), guardMs);
+    const timer = setTimeout(() => setGuarded(false), settled ? guardMs : LONGEST_SLIDE_MS);
     return () => clearTimeout(timer);
-  }, [guardMs]);
+  }, [settled, guardMs]);
 
   return (
     <Portal>
@@ -71,6 +68,7 @@ export function Sheet({
           enableOverDrag={false}
           overDragResistanceFactor={0}
           enablePanDownToClose
+          onChange={() => setSettled(true)}
           enableContentPanningGesture={!holdsWheels}
           onClose={onClose}
         >

@@ -27,6 +27,22 @@ test('search and Go-to narrow the diary, and say when nothing is left', async ({
   await app.expectRows('Stew', 'CAFÉ');
 });
 
+test('a sheet takes taps only once it has stopped sliding', async ({ app, page }) => {
+  await app.open();
+  await app.press('Open diary');
+  const [firstTappableAt] = await Promise.all([
+    page.waitForFunction(() => {
+      const option = document.querySelector('[role=dialog] [role=radio]');
+      const box = option?.getBoundingClientRect();
+      return option?.contains(document.elementFromPoint(box.x + 5, box.y + 5)) && box.y;
+    }),
+    app.press('Sort'),
+  ]);
+  await page.waitForTimeout(500);
+  const { y } = await app.radio('Date: newest first').boundingBox();
+  expect(await firstTappableAt.jsonValue()).toBeCloseTo(y, 0);
+});
+
 test('a long scroll keeps few rows, loads only thumbnails, and survives a visit to an entry', async ({
   app,
   page,
